@@ -1,0 +1,62 @@
+import { z } from 'zod';
+import { clinicSchema } from '../clinic/clinic.api';
+import { defineEndpoints, emptyInput } from '../common/endpoint';
+import { normalizeTypedText, phoneField, requiredTextField } from '../common/fields';
+import { LANGUAGES } from '../common/language';
+import { staffSchema } from '../staff/staff.api';
+
+export const CODE_LENGTH = 6;
+
+const inviteSchema = staffSchema.extend({ clinicName: z.string() });
+export type Invite = z.infer<typeof inviteSchema>;
+
+const userSchema = z.object({ id: z.string(), phone: z.string(), email: z.string().nullable() });
+export type User = z.infer<typeof userSchema>;
+
+const sessionSchema = z.object({
+  user: userSchema,
+  staff: staffSchema.nullable(),
+  clinic: clinicSchema.nullable(),
+  /** The clinic's day by the server's clock. */
+  today: z.string().nullable(),
+  invites: z.array(inviteSchema),
+});
+export type Session = z.infer<typeof sessionSchema>;
+
+export const authApi = defineEndpoints({
+  sendCode: {
+    method: 'post',
+    path: '/auth/otp',
+    summary: 'Send a one-time sign-in code',
+    access: 'public',
+    input: z.object({ phone: phoneField, language: z.enum(LANGUAGES).default('zh') }),
+    output: z.null(),
+  },
+  verifyCode: {
+    method: 'post',
+    path: '/auth/verify',
+    summary: 'Exchange a code for a session token',
+    access: 'public',
+    input: z.object({
+      phone: phoneField,
+      code: requiredTextField(20).transform(normalizeTypedText),
+    }),
+    output: sessionSchema.extend({ token: z.string() }),
+  },
+  getSession: {
+    method: 'get',
+    path: '/auth/session',
+    summary: "Read the caller's account, staff record, clinic and invites",
+    access: 'user',
+    input: emptyInput,
+    output: sessionSchema,
+  },
+  signOut: {
+    method: 'post',
+    path: '/auth/sign-out',
+    summary: "Revoke the caller's token",
+    access: 'user',
+    input: emptyInput,
+    output: z.null(),
+  },
+});

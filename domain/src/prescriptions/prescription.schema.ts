@@ -1,0 +1,65 @@
+import { z } from 'zod';
+import {
+  idField,
+  integerField,
+  positiveDecimalField,
+  requiredTextField,
+  textField,
+} from '../common/fields';
+
+export const PRESCRIPTION_TYPES = ['western', 'herbal'] as const;
+export type PrescriptionType = (typeof PRESCRIPTION_TYPES)[number];
+
+export const PRESCRIPTION_STATUSES = ['pending', 'dispensed', 'cancelled'] as const;
+export type PrescriptionStatus = (typeof PRESCRIPTION_STATUSES)[number];
+
+export const lineInput = z.object({
+  itemId: idField,
+  dose: positiveDecimalField(3, 10_000),
+  unit: requiredTextField(20),
+  days: integerField(1, 365).default(1),
+  timesPerDay: integerField(1, 24).default(1),
+  /** Directions on a western line; the decoction note on a herbal line. */
+  usage: textField(200).default(''),
+});
+export type LineInput = z.output<typeof lineInput>;
+
+export const prescriptionInput = z.object({
+  type: z.enum(PRESCRIPTION_TYPES),
+  packets: integerField(1, 365).default(1),
+  usage: textField(500).default(''),
+  lines: z.array(lineInput).min(1).max(80),
+});
+export type PrescriptionInput = z.output<typeof prescriptionInput>;
+
+/** Name, strength, unit and price are copies made when the prescription was written. */
+const lineSchema = z.object({
+  id: z.string(),
+  prescriptionId: z.string(),
+  itemId: z.string(),
+  name: z.string(),
+  strength: z.string(),
+  dose: z.string(),
+  unit: z.string(),
+  days: z.number(),
+  timesPerDay: z.number(),
+  usage: z.string(),
+  qty: z.string(),
+  price: z.string(),
+  amount: z.string(),
+});
+export type PrescriptionLine = z.infer<typeof lineSchema>;
+
+export const prescriptionSchema = z.object({
+  id: z.string(),
+  visitId: z.string(),
+  type: z.enum(PRESCRIPTION_TYPES),
+  packets: z.number(),
+  usage: z.string(),
+  status: z.enum(PRESCRIPTION_STATUSES),
+  total: z.string(),
+  createdAt: z.string(),
+  dispensedAt: z.string().nullable(),
+  lines: z.array(lineSchema),
+});
+export type Prescription = z.infer<typeof prescriptionSchema>;

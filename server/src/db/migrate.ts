@@ -1,0 +1,18 @@
+import { Migrator, sql, type Migration } from 'kysely';
+import type { Database } from './connection';
+import { MIGRATIONS } from './migrations';
+
+/** Kysely holds an advisory lock meanwhile, so several processes may start at once. */
+export async function migrateDatabase(db: Database): Promise<void> {
+  const migrations: Record<string, Migration> = {};
+  for (const [name, statements] of Object.entries(MIGRATIONS)) {
+    migrations[name] = {
+      async up(transaction) {
+        await sql.raw(statements).execute(transaction);
+      },
+    };
+  }
+  const provider = { getMigrations: () => Promise.resolve(migrations) };
+  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  if (error) throw new Error('Database migration failed', { cause: error });
+}

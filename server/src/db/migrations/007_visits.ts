@@ -1,0 +1,37 @@
+export default /* sql */ `
+create table visits (
+  id uuid primary key default gen_random_uuid(),
+  clinic_id uuid not null,
+  patient_id uuid not null,
+  doctor_id uuid not null,
+  ticket_id uuid not null unique,
+  complaint text not null default '',
+  diagnosis text not null default '',
+  notes text not null default '',
+  status text not null default 'open' check (status in ('open', 'closed')),
+  created_at timestamptz not null default now(),
+  closed_at timestamptz,
+  check ((status = 'closed') = (closed_at is not null)),
+  unique (clinic_id, id),
+  foreign key (clinic_id, patient_id) references patients (clinic_id, id),
+  foreign key (clinic_id, doctor_id) references staff (clinic_id, id),
+  foreign key (clinic_id, ticket_id) references tickets (clinic_id, id)
+);
+create index on visits (patient_id, created_at);
+create index on visits (clinic_id, closed_at);
+
+create table visit_charges (
+  id uuid primary key default gen_random_uuid(),
+  clinic_id uuid not null,
+  visit_id uuid not null,
+  position int not null,
+  service_id uuid not null,
+  title text not null,
+  price unit_price not null,
+  qty quantity not null check (qty > 0),
+  amount amount not null,
+  unique (visit_id, position),
+  foreign key (clinic_id, visit_id) references visits (clinic_id, id),
+  foreign key (clinic_id, service_id) references storefront_services (clinic_id, id)
+);
+`;

@@ -1,0 +1,39 @@
+import {
+  allocateStock,
+  hasShortage,
+  type Allocation,
+  type Demand,
+} from '@loquat/domain/pharmacy/allocation';
+import type { ClinicContext, StaffContext } from '../../shared/context';
+import { DomainError, requireFound } from '../../shared/errors';
+import { selectStockBatches } from './batch.model';
+import { insertStockMoves, type NewStockMove } from './stockMove.model';
+
+export async function planAllocations(
+  context: ClinicContext,
+  demands: readonly Demand[],
+): Promise<Allocation[]> {
+  const itemIds = demands.map((demand) => demand.itemId);
+  return allocateStock(demands, await selectStockBatches(context, itemIds), context.today);
+}
+
+/** Deducts all of `demands` or throws INSUFFICIENT_STOCK. The caller holds the items' locks. */
+export async function deductStock(
+  context: StaffContext,
+  demands: readonly (Demand & { name: string; unit: string })[],
+  move: Pick<NewStockMove, 'type' | 'refId' | 'reason'>,
+): Promise<Allocation[]> {
+  const allocations = await planAllocations(context, demands);
+  const shortages = allocations.filter(hasShortage).map(({ itemId, shortage }) => {
+    const { name, unit } = requireFound(demands.find((demand) => demand.itemId === itemId));
+    return { itemId, name, unit, shortage };
+  });
+  if (shortages.length > 0) throw new DomainError('INSUFFICIENT_STOCK', { shortages });
+
+  const picks = allocations.flatMap((allocation) => allocation.picks);
+  await insertStockMoves(
+    context,
+    picks.map(({ batchId, qty }) => ({ ...move, batchId, qty: `-${qty}` })),
+  );
+  return allocations;
+}

@@ -1,0 +1,87 @@
+import type { Insertable, UpdateObject } from 'kysely';
+import type { Tables } from '../../db/tables';
+import type { ClinicContext } from '../../shared/context';
+import { embedPatientSummary } from '../patients/patient.model';
+import type { TicketTable } from './queue.tables';
+
+function buildTicketQuery({ db, clinic }: ClinicContext) {
+  return db
+    .selectFrom('tickets')
+    .leftJoin('visits', 'visits.ticketId', 'tickets.id')
+    .select((eb) => [
+      'tickets.id',
+      'tickets.clinicId',
+      'tickets.appointmentId',
+      'tickets.patientId',
+      'tickets.doctorId',
+      'tickets.date',
+      'tickets.number',
+      'tickets.status',
+      'tickets.createdAt',
+      'tickets.calledAt',
+      'visits.id as visitId',
+      embedPatientSummary(eb.ref('tickets.patientId')),
+    ])
+    .where('tickets.clinicId', '=', clinic.id);
+}
+
+export function selectBoardTickets(context: ClinicContext) {
+  return buildTicketQuery(context)
+    .where((eb) => eb('tickets.date', '=', context.today).or('tickets.status', '=', 'in_consult'))
+    .orderBy('tickets.position')
+    .execute();
+}
+
+export function findTicket(context: ClinicContext, id: string) {
+  return buildTicketQuery(context).where('tickets.id', '=', id).executeTakeFirst();
+}
+
+export function lockTicket({ db, clinic }: ClinicContext, id: string) {
+  return db
+    .selectFrom('tickets')
+    .selectAll()
+    .where('clinicId', '=', clinic.id)
+    .where('id', '=', id)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+}
+
+/** Skips locked rows, so that concurrent callers get different tickets. */
+export function lockNextWaitingTicket({ db, clinic, today }: ClinicContext, doctorId: string) {
+  return db
+    .selectFrom('tickets')
+    .select('id')
+    .where('clinicId', '=', clinic.id)
+    .where('date', '=', today)
+    .where('doctorId', '=', doctorId)
+    .where('status', '=', 'waiting')
+    .orderBy('position')
+    .limit(1)
+    .forNoKeyUpdate()
+    .skipLocked()
+    .executeTakeFirst();
+}
+
+export function insertTicket(
+  { db, clinic, now, today }: ClinicContext,
+  ticket: Omit<Insertable<TicketTable>, 'clinicId' | 'date' | 'createdAt'>,
+) {
+  return db
+    .insertInto('tickets')
+    .values({ ...ticket, clinicId: clinic.id, date: today, createdAt: now })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+}
+
+export async function updateTicketRow(
+  { db, clinic }: ClinicContext,
+  id: string,
+  changes: UpdateObject<Tables, 'tickets'>,
+): Promise<void> {
+  await db
+    .updateTable('tickets')
+    .set(changes)
+    .where('clinicId', '=', clinic.id)
+    .where('id', '=', id)
+    .execute();
+}

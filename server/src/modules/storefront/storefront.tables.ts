@@ -1,0 +1,14 @@
+import type { Generated } from 'kysely';
+import type { ClinicRow, Instant } from '../../db/columns';
+
+export interface StorefrontServiceTable extends ClinicRow {
+  position: Generated<number>;
+  title: string;
+  price: string;
+  published: Generated<boolean>;
+  deletedAt: Instant | null;
+}
+
+export interface StorefrontTables {
+  storefrontServices: StorefrontServiceTable;
+}

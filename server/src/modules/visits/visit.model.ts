@@ -1,0 +1,62 @@
+import type { ParsedInput } from '@loquat/domain/common/endpoint';
+import type { visitApi } from '@loquat/domain/visits/visit.api';
+import type { Insertable, Updateable } from 'kysely';
+import { fetchPage } from '../../db/queries';
+import type { ClinicContext } from '../../shared/context';
+import { embedPatientSummary } from '../patients/patient.model';
+import type { VisitTable } from './visit.tables';
+
+function buildVisitQuery({ db, clinic }: ClinicContext) {
+  return db
+    .selectFrom('visits')
+    .innerJoin('tickets', 'tickets.id', 'visits.ticketId')
+    .innerJoin('staff', 'staff.id', 'visits.doctorId')
+    .selectAll('visits')
+    .select((eb) => [
+      'tickets.number as ticketNumber',
+      'staff.name as doctorName',
+      embedPatientSummary(eb.ref('visits.patientId')),
+    ])
+    .where('visits.clinicId', '=', clinic.id);
+}
+
+export function selectVisits(context: ClinicContext, input: ParsedInput<typeof visitApi.list>) {
+  let query = buildVisitQuery(context).orderBy('visits.createdAt', 'desc').orderBy('visits.id');
+  if (input.patientId) query = query.where('visits.patientId', '=', input.patientId);
+  return fetchPage(query, input);
+}
+
+export function findVisit(context: ClinicContext, id: string) {
+  return buildVisitQuery(context).where('visits.id', '=', id).executeTakeFirst();
+}
+
+export function lockVisit(context: ClinicContext, id: string) {
+  return buildVisitQuery(context)
+    .where('visits.id', '=', id)
+    .forNoKeyUpdate('visits')
+    .executeTakeFirst();
+}
+
+export function insertVisit(
+  { db, clinic, now }: ClinicContext,
+  visit: Omit<Insertable<VisitTable>, 'clinicId' | 'createdAt'>,
+) {
+  return db
+    .insertInto('visits')
+    .values({ ...visit, clinicId: clinic.id, createdAt: now })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+}
+
+export async function updateVisitRow(
+  { db, clinic }: ClinicContext,
+  id: string,
+  changes: Updateable<VisitTable>,
+): Promise<void> {
+  await db
+    .updateTable('visits')
+    .set(changes)
+    .where('clinicId', '=', clinic.id)
+    .where('id', '=', id)
+    .execute();
+}
