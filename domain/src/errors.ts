@@ -1,9 +1,13 @@
+import { appointmentErrors } from './appointments/appointment.errors';
 import { authErrors } from './auth/auth.errors';
 import { commonErrors } from './common/common.errors';
 import type { LocalizedText } from './common/language';
+import { followUpErrors } from './follow-ups/followUp.errors';
+import { patientErrors } from './patients/patient.errors';
 import { pharmacyErrors } from './pharmacy/pharmacy.errors';
 import { prescriptionErrors } from './prescriptions/prescription.errors';
 import { queueErrors } from './queue/queue.errors';
+import { spreadsheetErrors } from './spreadsheets/spreadsheet.errors';
 import { staffErrors } from './staff/staff.errors';
 import { visitErrors } from './visits/visit.errors';
 
@@ -16,6 +20,10 @@ export const ERRORS = {
   ...visitErrors,
   ...prescriptionErrors,
   ...pharmacyErrors,
+  ...patientErrors,
+  ...followUpErrors,
+  ...appointmentErrors,
+  ...spreadsheetErrors,
 };
 
 export type ErrorCode = keyof typeof ERRORS;

@@ -2,6 +2,7 @@ import compression from 'compression';
 import cors from 'cors';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
+import { createPublicPageRouter } from './modules/storefront/publicPage.routes';
 import { createApiRouter } from './routes/apiRouter';
 import { createWebAppRouter } from './routes/webAppRouter';
 import type { Dependencies } from './shared/context';
@@ -21,6 +22,7 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(compression());
 
   app.use('/api', createApiRouter(dependencies));
+  app.use(createPublicPageRouter(dependencies));
   if (webDirectory) app.use(createWebAppRouter(webDirectory));
   app.use(respondWithError(logger));
   return app;

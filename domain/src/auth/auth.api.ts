@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { clinicSchema } from '../clinic/clinic.api';
-import { defineEndpoints, emptyInput } from '../common/endpoint';
-import { normalizeTypedText, phoneField, requiredTextField } from '../common/fields';
+import { defineEndpoints, emptyInput, languageInput } from '../common/endpoint';
+import { normalizeTypedText, nullableField, phoneField, requiredTextField } from '../common/fields';
 import { LANGUAGES } from '../common/language';
 import { staffSchema } from '../staff/staff.api';
 
@@ -10,7 +10,12 @@ export const CODE_LENGTH = 6;
 const inviteSchema = staffSchema.extend({ clinicName: z.string() });
 export type Invite = z.infer<typeof inviteSchema>;
 
-const userSchema = z.object({ id: z.string(), phone: z.string(), email: z.string().nullable() });
+const userSchema = z.object({
+  id: z.string(),
+  phone: z.string(),
+  email: z.string().nullable(),
+  language: z.enum(LANGUAGES).nullable(),
+});
 export type User = z.infer<typeof userSchema>;
 
 const sessionSchema = z.object({
@@ -29,7 +34,10 @@ export const authApi = defineEndpoints({
     path: '/auth/otp',
     summary: 'Send a one-time sign-in code',
     access: 'public',
-    input: z.object({ phone: phoneField, language: z.enum(LANGUAGES).default('zh') }),
+    input: languageInput.extend({
+      phone: phoneField,
+      channel: z.enum(['sms', 'mail']).default('sms'),
+    }),
     output: z.null(),
   },
   verifyCode: {
@@ -50,6 +58,17 @@ export const authApi = defineEndpoints({
     access: 'user',
     input: emptyInput,
     output: sessionSchema,
+  },
+  updateAccount: {
+    method: 'patch',
+    path: '/auth/account',
+    summary: "Change the caller's language or mail address",
+    access: 'user',
+    input: z.object({
+      language: z.enum(LANGUAGES).optional(),
+      email: nullableField(z.string().trim().max(200).pipe(z.email())).optional(),
+    }),
+    output: userSchema,
   },
   signOut: {
     method: 'post',

@@ -33,6 +33,7 @@ export const clinicSchema = z.object({
   lowStockWarn: z.boolean(),
   expiryWarnDays: z.number(),
   defaultReorderLevel: z.string(),
+  channelEnabled: z.boolean(),
   createdAt: z.string(),
 });
 export type Clinic = z.infer<typeof clinicSchema>;
@@ -75,6 +76,8 @@ export const clinicApi = defineEndpoints({
     input: clinicProfileInput
       .extend({
         currency: z.string().regex(/^[A-Z]{3}$/),
+        templateId: requiredTextField(40),
+        channelEnabled: z.boolean(),
         lowStockWarn: z.boolean(),
         expiryWarnDays: integerField(0, 730),
         defaultReorderLevel: quantityField,

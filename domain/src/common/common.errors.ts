@@ -1,9 +1,12 @@
 import type { ErrorDefinitions } from './errorDefinition';
+import type { LocalizedText } from './language';
 
 export interface FieldError {
   /** Dot-separated, such as `lines.0.qty`. */
   path: string;
   message: string;
+  /** `message` in both languages. */
+  text: LocalizedText;
 }
 
 export const commonErrors = {
@@ -17,8 +20,8 @@ export const commonErrors = {
   INVALID_INPUT: {
     status: 422,
     text: ({ fields }: { fields: FieldError[] }) => ({
-      en: fields.length === 1 ? 'One field is not valid.' : 'Some fields are not valid.',
-      zh: '填写的内容有误。',
+      en: `Check what you entered. ${fields[0]?.text.en ?? ''}`,
+      zh: `请检查填写的内容。${fields[0]?.text.zh ?? ''}`,
     }),
   },
   IDEMPOTENCY_KEY_REUSED: {

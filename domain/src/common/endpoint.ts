@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { Permission } from '../staff/permissions';
 import { idField, integerField } from './fields';
+import { LANGUAGES } from './language';
 
 /** `public` needs no token, `user` needs a token, and a permission needs active staff. */
 export type Access = 'public' | 'user' | Permission;
@@ -16,6 +17,10 @@ export interface Endpoint {
   access: Access;
   input: z.ZodType;
   output: z.ZodType;
+  /** The body is JSON of at most 1 MB unless this says otherwise. */
+  bodyType?: 'largeJson' | 'file';
+  /** A POST that changes nothing, and is one only because its input is large. */
+  readOnly?: true;
 }
 
 export type EndpointInput<E extends Endpoint> = z.input<E['input']>;
@@ -44,6 +49,7 @@ export function hasRequestBody({ method }: Endpoint): boolean {
 
 export const emptyInput = z.object({});
 export const idInput = z.object({ id: idField });
+export const languageInput = z.object({ language: z.enum(LANGUAGES).default('zh') });
 
 /** Clients pass `nextCursor` back unchanged as `cursor`. */
 export const pageInput = z.object({
@@ -67,3 +73,6 @@ export function pageOutput<Row extends z.ZodType>(row: Row) {
 
 /** Marks an endpoint that answers with an HTML document instead of the JSON envelope. */
 export const htmlOutput = z.string();
+
+/** Marks an endpoint that answers with an .xlsx file instead of the JSON envelope. */
+export const workbookOutput = z.custom<Uint8Array>();

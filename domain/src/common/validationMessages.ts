@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import type { Language, LocalizedText } from './language';
+import type { LocalizedText } from './language';
 
 export const REQUIRED_TEXT: LocalizedText = { en: 'Required.', zh: '必填。' };
 const INVALID_TEXT: LocalizedText = { en: 'This value is not valid.', zh: '内容无效。' };
@@ -14,7 +14,8 @@ export function addIssue(context: z.RefinementCtx, text: LocalizedText, path: Pr
   context.addIssue({ code: 'custom', params: { text }, path, continue: false });
 }
 
-function describeIssue(issue: z.core.$ZodRawIssue): LocalizedText {
+/** `issue.input` must be present: parse with `reportInput`, or call this from an error map. */
+export function describeIssue(issue: z.core.$ZodRawIssue | z.core.$ZodIssue): LocalizedText {
   if (issue.code === 'custom') {
     return (issue.params?.text as LocalizedText | undefined) ?? INVALID_TEXT;
   }
@@ -32,8 +33,4 @@ function describeIssue(issue: z.core.$ZodRawIssue): LocalizedText {
     return { en: `At least ${minimum}.`, zh: `不能少于 ${minimum}。` };
   }
   return INVALID_TEXT;
-}
-
-export function getIssueMessage(issue: z.core.$ZodRawIssue, language: Language): string {
-  return describeIssue(issue)[language];
 }

@@ -6,6 +6,7 @@ import { itemSchema } from '../pharmacy/item.api';
 const workCountsSchema = z.object({
   waitingTickets: z.number(),
   pendingPrescriptions: z.number(),
+  dispensedToday: z.number(),
   requestedAppointments: z.number(),
   /** Due today or overdue. */
   dueFollowUps: z.number(),

@@ -2,6 +2,9 @@ import { z } from 'zod';
 import { defineEndpoints, idInput, pageInput, pageOutput } from '../common/endpoint';
 import {
   dayField,
+  idField,
+  instantField,
+  integerField,
   nullableField,
   phoneField,
   requiredTextField,
@@ -11,6 +14,8 @@ import {
 
 export const GENDERS = ['male', 'female', 'unknown'] as const;
 export type Gender = (typeof GENDERS)[number];
+
+export const MAX_NOTE_LENGTH = 20_000;
 
 /** The fields that other records embed to identify their patient. */
 export const patientSummarySchema = z.object({
@@ -26,11 +31,53 @@ export type PatientSummary = z.infer<typeof patientSummarySchema>;
 
 const patientSchema = patientSummarySchema.extend({
   clinicId: z.string(),
+  /** True when `birthDate` was derived from an age. */
+  birthDateEstimated: z.boolean(),
+  address: z.string(),
+  insuranceNumber: z.string(),
   channelOpenId: z.string().nullable(),
+  version: z.number(),
   createdAt: z.string(),
   deletedAt: z.string().nullable(),
 });
 export type Patient = z.infer<typeof patientSchema>;
+
+const patientDetailSchema = patientSchema.extend({
+  lastVisitAt: z.string().nullable(),
+  nextAppointmentAt: z.string().nullable(),
+  nextFollowUpDue: z.string().nullable(),
+});
+export type PatientDetail = z.infer<typeof patientDetailSchema>;
+
+export const patientInput = z.object({
+  name: requiredTextField(100),
+  gender: z.enum(GENDERS),
+  phone: nullableField(phoneField).optional(),
+  birthDate: nullableField(dayField).optional(),
+  /** Used when `birthDate` is unknown. */
+  ageYears: nullableField(integerField(0, 120)).optional(),
+  allergies: textField(2000).optional(),
+  address: textField(200).optional(),
+  insuranceNumber: textField(40).optional(),
+});
+export type PatientInput = z.output<typeof patientInput>;
+
+const deletionImpactSchema = z.object({
+  openVisits: z.number(),
+  tickets: z.number(),
+  appointments: z.number(),
+  followUps: z.number(),
+  pendingPrescriptions: z.number(),
+});
+export type DeletionImpact = z.infer<typeof deletionImpactSchema>;
+
+const noteSchema = z.object({
+  id: z.string(),
+  patientId: z.string(),
+  text: z.string(),
+  authorName: z.string(),
+  createdAt: z.string(),
+});
 
 export const patientApi = defineEndpoints({
   list: {
@@ -41,26 +88,96 @@ export const patientApi = defineEndpoints({
     input: pageInput.extend({ q: searchField.optional() }),
     output: pageOutput(patientSchema),
   },
+  listDeleted: {
+    method: 'get',
+    path: '/patients/deleted',
+    summary: 'List the deleted patients that can be restored',
+    access: 'administerClinic',
+    input: pageInput,
+    output: pageOutput(patientSchema),
+  },
+  findMatches: {
+    method: 'get',
+    path: '/patients/matches',
+    summary: 'Find likely duplicates, and relatives on the same phone',
+    access: 'readClinic',
+    input: patientInput.pick({ name: true, phone: true, birthDate: true }),
+    output: z.object({ duplicates: z.array(patientSchema), relatives: z.array(patientSchema) }),
+  },
   get: {
     method: 'get',
     path: '/patients/:id',
     summary: "Read a patient's profile",
     access: 'readClinic',
     input: idInput,
-    output: patientSchema,
+    output: patientDetailSchema,
   },
   create: {
     method: 'post',
     path: '/patients',
     summary: 'Add a patient',
     access: 'editFrontDesk',
-    input: z.object({
-      name: requiredTextField(100),
-      gender: z.enum(GENDERS),
-      phone: nullableField(phoneField).optional(),
-      birthDate: nullableField(dayField).optional(),
-      allergies: textField(2000).optional(),
-    }),
+    input: patientInput,
     output: patientSchema,
+  },
+  update: {
+    method: 'patch',
+    path: '/patients/:id',
+    summary: 'Change a profile. With `version`, refuses if it has changed since that version',
+    access: 'editFrontDesk',
+    input: patientInput.partial().extend({ id: idField, version: integerField(1, 1e9).optional() }),
+    output: patientSchema,
+  },
+  getDeletionImpact: {
+    method: 'get',
+    path: '/patients/:id/deletion-impact',
+    summary: 'Count what deleting the patient would cancel',
+    access: 'editFrontDesk',
+    input: idInput,
+    output: deletionImpactSchema,
+  },
+  delete: {
+    method: 'delete',
+    path: '/patients/:id',
+    summary: 'Soft-delete a patient and cancel their open work',
+    access: 'editFrontDesk',
+    input: idInput,
+    output: patientSchema,
+  },
+  restore: {
+    method: 'post',
+    path: '/patients/:id/restore',
+    summary: 'Restore a deleted patient',
+    access: 'administerClinic',
+    input: idInput,
+    output: patientSchema,
+  },
+  merge: {
+    method: 'post',
+    path: '/patients/:id/merge',
+    summary: "Move all of a duplicate's records to this patient",
+    access: 'administerClinic',
+    input: idInput.extend({ duplicateId: idField }),
+    output: patientSchema,
+  },
+  listNotes: {
+    method: 'get',
+    path: '/patients/:id/notes',
+    summary: "List a patient's notes, newest first",
+    access: 'readClinic',
+    input: pageInput.extend({ id: idField }),
+    output: pageOutput(noteSchema),
+  },
+  addNote: {
+    method: 'post',
+    path: '/patients/:id/notes',
+    summary: 'Add a note. A repeated `clientNoteId` adds no second note',
+    access: 'addPatientNotes',
+    input: idInput.extend({
+      text: requiredTextField(MAX_NOTE_LENGTH),
+      clientNoteId: idField.optional(),
+      writtenAt: instantField.optional(),
+    }),
+    output: noteSchema,
   },
 });

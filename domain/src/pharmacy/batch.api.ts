@@ -1,13 +1,32 @@
 import { z } from 'zod';
-import { defineEndpoints, listOutput, pageInput, pageOutput } from '../common/endpoint';
 import {
-  dayField,
+  defineEndpoints,
+  emptyInput,
+  idInput,
+  listOutput,
+  pageInput,
+  pageOutput,
+} from '../common/endpoint';
+import {
   idField,
   positiveQuantityField,
+  reasonField,
   requiredTextField,
+  searchField,
   unitPriceField,
 } from '../common/fields';
+import { patientSummarySchema } from '../patients/patient.api';
+import { expiryField } from './expiryField';
 import { itemSchema } from './item.api';
+
+export const itemLabelSchema = itemSchema.pick({
+  name: true,
+  strength: true,
+  kind: true,
+  unit: true,
+  packName: true,
+  packSize: true,
+});
 
 export const batchSchema = z.object({
   id: z.string(),
@@ -19,17 +38,41 @@ export const batchSchema = z.object({
   unitCost: z.string().optional(),
   supplier: z.string(),
   held: z.boolean(),
+  holdReason: z.string(),
   receivedAt: z.string(),
-  item: itemSchema.pick({ name: true, strength: true, kind: true, unit: true }),
+  item: itemLabelSchema,
 });
 export type Batch = z.infer<typeof batchSchema>;
 
+const editableFieldsSchema = batchSchema.pick({ batchNo: true, expiry: true, held: true });
+
+const batchChangeSchema = z.object({
+  id: z.string(),
+  at: z.string(),
+  staffName: z.string(),
+  reason: z.string(),
+  before: editableFieldsSchema,
+  after: editableFieldsSchema,
+});
+export type BatchChange = z.infer<typeof batchChangeSchema>;
+
+export const batchNoField = requiredTextField(60);
+
 const deliveryLineInput = z.object({
   itemId: idField,
-  batchNo: requiredTextField(60),
-  expiry: dayField,
+  batchNo: batchNoField,
+  expiry: expiryField,
   qty: positiveQuantityField,
   unitCost: unitPriceField,
+  /** When true, `qty` and `unitCost` are per pack. */
+  inPacks: z.boolean().optional(),
+});
+
+const recipientSchema = z.object({
+  patientId: z.string(),
+  patient: patientSummarySchema,
+  qty: z.string(),
+  lastDispensedAt: z.string(),
 });
 
 export const batchApi = defineEndpoints({
@@ -40,6 +83,22 @@ export const batchApi = defineEndpoints({
     access: 'readClinic',
     input: pageInput.extend({ itemId: idField.optional() }),
     output: pageOutput(batchSchema),
+  },
+  listInStock: {
+    method: 'get',
+    path: '/batches/in-stock',
+    summary: 'List the batches that hold stock by item name, for a stocktake',
+    access: 'readClinic',
+    input: pageInput.extend({ q: searchField.optional() }),
+    output: pageOutput(batchSchema),
+  },
+  listSuppliers: {
+    method: 'get',
+    path: '/suppliers',
+    summary: 'List the most recent suppliers',
+    access: 'manageStock',
+    input: emptyInput,
+    output: listOutput(z.string()),
   },
   receive: {
     method: 'post',
@@ -52,5 +111,34 @@ export const batchApi = defineEndpoints({
       lines: z.array(deliveryLineInput).min(1).max(500),
     }),
     output: listOutput(batchSchema),
+  },
+  update: {
+    method: 'patch',
+    path: '/batches/:id',
+    summary: 'Hold or release a batch, or correct its number or expiry',
+    access: 'manageStock',
+    input: idInput.extend({
+      held: z.boolean().optional(),
+      batchNo: batchNoField.optional(),
+      expiry: expiryField.optional(),
+      reason: reasonField,
+    }),
+    output: batchSchema,
+  },
+  listChanges: {
+    method: 'get',
+    path: '/batches/:id/changes',
+    summary: "List a batch's holds and corrections with their reasons",
+    access: 'readClinic',
+    input: idInput,
+    output: listOutput(batchChangeSchema),
+  },
+  listRecipients: {
+    method: 'get',
+    path: '/batches/:id/recipients',
+    summary: 'List every patient who received a batch, for a recall',
+    access: 'readPrescriptions',
+    input: idInput,
+    output: listOutput(recipientSchema),
   },
 });

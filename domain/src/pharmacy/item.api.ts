@@ -16,6 +16,7 @@ import {
   textField,
   unitPriceField,
 } from '../common/fields';
+import { HERB_GROUPS } from './herbGroups';
 
 export const ITEM_KINDS = ['medicine', 'herb', 'supply'] as const;
 export type ItemKind = (typeof ITEM_KINDS)[number];
@@ -38,7 +39,7 @@ export const itemSchema = z.object({
   packSize: z.string().nullable(),
   /** The largest single dose, in `unit`. */
   maxDose: z.string().nullable(),
-  herbGroup: z.string().nullable(),
+  herbGroup: z.enum(HERB_GROUPS).nullable(),
   /** Lower-case name, pinyin and initials, for searching on the device. */
   searchText: z.string(),
   deletedAt: z.string().nullable(),
@@ -50,6 +51,28 @@ export const itemSchema = z.object({
 });
 export type Item = z.infer<typeof itemSchema>;
 
+const catalogItemSchema = itemSchema.extend({
+  /** What the pending prescriptions will take. */
+  pendingQty: z.string(),
+});
+export type CatalogItem = z.infer<typeof catalogItemSchema>;
+
+export const itemInput = z.object({
+  name: requiredTextField(100),
+  kind: z.enum(ITEM_KINDS),
+  unit: requiredTextField(20),
+  price: unitPriceField,
+  reorderLevel: quantityField.optional(),
+  strength: textField(60).optional(),
+  maker: textField(100).optional(),
+  packName: nullableField(requiredTextField(20)).optional(),
+  packSize: nullableField(positiveQuantityField).optional(),
+  maxDose: nullableField(positiveQuantityField).optional(),
+  /** Suggested from the name when omitted for a new herb. */
+  herbGroup: nullableField(z.enum(HERB_GROUPS)).optional(),
+});
+export type ItemInput = z.output<typeof itemInput>;
+
 export const itemApi = defineEndpoints({
   list: {
     method: 'get',
@@ -58,6 +81,7 @@ export const itemApi = defineEndpoints({
     access: 'readClinic',
     input: pageInput.extend({
       q: searchField.optional(),
+      kind: z.enum(ITEM_KINDS).optional(),
       filter: z.enum(STOCK_FILTERS).optional(),
     }),
     output: pageOutput(itemSchema),
@@ -68,7 +92,7 @@ export const itemApi = defineEndpoints({
     summary: 'List every item with its stock, for searching on the device',
     access: 'readClinic',
     input: emptyInput,
-    output: listOutput(itemSchema),
+    output: listOutput(catalogItemSchema),
   },
   get: {
     method: 'get',
@@ -83,16 +107,23 @@ export const itemApi = defineEndpoints({
     path: '/items',
     summary: 'Add an item',
     access: 'manageStock',
-    input: z.object({
-      name: requiredTextField(100),
-      kind: z.enum(ITEM_KINDS),
-      unit: requiredTextField(20),
-      price: unitPriceField,
-      reorderLevel: quantityField.optional(),
-      strength: textField(60).optional(),
-      maker: textField(100).optional(),
-      maxDose: nullableField(positiveQuantityField).optional(),
-    }),
+    input: itemInput,
+    output: itemSchema,
+  },
+  update: {
+    method: 'patch',
+    path: '/items/:id',
+    summary: 'Change an item. Its unit is fixed once it has moved or been prescribed',
+    access: 'manageStock',
+    input: itemInput.partial().extend(idInput.shape),
+    output: itemSchema,
+  },
+  delete: {
+    method: 'delete',
+    path: '/items/:id',
+    summary: 'Delete an item without stock, and send back the prescriptions that name it',
+    access: 'manageStock',
+    input: idInput,
     output: itemSchema,
   },
 });

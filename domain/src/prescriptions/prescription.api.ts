@@ -1,8 +1,23 @@
 import { z } from 'zod';
-import { defineEndpoints, idInput, pageInput, pageOutput } from '../common/endpoint';
-import { idField } from '../common/fields';
+import {
+  defineEndpoints,
+  emptyInput,
+  htmlOutput,
+  idInput,
+  languageInput,
+  listOutput,
+  pageInput,
+  pageOutput,
+} from '../common/endpoint';
+import { idField, positiveQuantityField, reasonField } from '../common/fields';
 import { patientSummarySchema } from '../patients/patient.api';
-import { PRESCRIPTION_STATUSES, prescriptionSchema } from './prescription.schema';
+import { visitTotalSchema } from '../visits/visit.api';
+import {
+  confirmedWarningsField,
+  PRESCRIPTION_STATUSES,
+  prescriptionInput,
+  prescriptionSchema,
+} from './prescription.schema';
 
 const prescriptionRecordSchema = prescriptionSchema.extend({
   patient: patientSummarySchema,
@@ -16,7 +31,7 @@ export type PrescriptionRecord = z.infer<typeof prescriptionRecordSchema>;
 const batchLabelSchema = z.object({ batchNo: z.string(), expiry: z.string() });
 
 const prescriptionDetailSchema = prescriptionRecordSchema.extend({
-  /** What dispensing would take now, per item. Empty unless the prescription is pending. */
+  /** Per item: what dispensing would take now if pending, and what it took if dispensed. */
   allocations: z.array(
     z.object({
       itemId: z.string(),
@@ -26,8 +41,15 @@ const prescriptionDetailSchema = prescriptionRecordSchema.extend({
       shortage: z.string(),
     }),
   ),
+  /** Clinic days. */
+  writtenOn: z.string(),
+  dispensedOn: z.string().nullable(),
+  visitTotal: visitTotalSchema,
 });
 export type PrescriptionDetail = z.infer<typeof prescriptionDetailSchema>;
+
+const reasonInput = idInput.extend({ reason: reasonField });
+const pickInput = z.object({ batchId: idField, qty: positiveQuantityField });
 
 export const prescriptionApi = defineEndpoints({
   list: {
@@ -39,7 +61,15 @@ export const prescriptionApi = defineEndpoints({
       status: z.enum(PRESCRIPTION_STATUSES).optional(),
       patientId: idField.optional(),
     }),
-    output: pageOutput(prescriptionRecordSchema),
+    output: pageOutput(prescriptionRecordSchema.extend({ short: z.boolean() })),
+  },
+  listSentBack: {
+    method: 'get',
+    path: '/prescriptions/sent-back',
+    summary: 'List the prescriptions that the pharmacy sent back to the caller',
+    access: 'writeVisits',
+    input: emptyInput,
+    output: listOutput(prescriptionRecordSchema),
   },
   get: {
     method: 'get',
@@ -49,12 +79,56 @@ export const prescriptionApi = defineEndpoints({
     input: idInput,
     output: prescriptionDetailSchema,
   },
+  reissue: {
+    method: 'post',
+    path: '/prescriptions',
+    summary: 'Add a prescription to a closed visit, optionally replacing one that was sent back',
+    access: 'writeVisits',
+    input: prescriptionInput.extend({
+      visitId: idField,
+      replacesId: idField.optional(),
+      confirmedWarnings: confirmedWarningsField,
+    }),
+    output: prescriptionSchema,
+  },
   dispense: {
     method: 'post',
     path: '/prescriptions/:id/dispense',
-    summary: 'Dispense a prescription whole, earliest expiry first',
+    summary: 'Dispense whole, earliest expiry first. With `picks`, refuses if the plan differs',
     access: 'manageStock',
-    input: idInput,
+    input: idInput.extend({ picks: z.array(pickInput).max(1000).optional() }),
     output: prescriptionRecordSchema,
+  },
+  undoDispense: {
+    method: 'post',
+    path: '/prescriptions/:id/undo',
+    summary: "Return today's dispense to the same batches",
+    access: 'manageStock',
+    input: reasonInput,
+    output: prescriptionRecordSchema,
+  },
+  cancel: {
+    method: 'post',
+    path: '/prescriptions/:id/cancel',
+    summary: 'Cancel a pending prescription. With `sendBack`, it waits for its doctor',
+    access: 'cancelPrescriptions',
+    input: reasonInput.extend({ sendBack: z.boolean().default(false) }),
+    output: prescriptionRecordSchema,
+  },
+  dismiss: {
+    method: 'post',
+    path: '/prescriptions/:id/dismiss',
+    summary: "Remove a sent-back prescription from its doctor's board",
+    access: 'writeVisits',
+    input: idInput,
+    output: z.null(),
+  },
+  print: {
+    method: 'get',
+    path: '/prescriptions/:id/print',
+    summary: "Render the prescription by the clinic's template",
+    access: 'readPrescriptions',
+    input: languageInput.extend({ id: idField }),
+    output: htmlOutput,
   },
 });

@@ -6,6 +6,10 @@ import {
   requiredTextField,
   textField,
 } from '../common/fields';
+import { safetyWarningSchema } from './safetyWarnings';
+
+export const MAX_LINE_COUNT = 80;
+export const MAX_PRESCRIPTION_COUNT = 20;
 
 export const PRESCRIPTION_TYPES = ['western', 'herbal'] as const;
 export type PrescriptionType = (typeof PRESCRIPTION_TYPES)[number];
@@ -28,12 +32,22 @@ export const prescriptionInput = z.object({
   type: z.enum(PRESCRIPTION_TYPES),
   packets: integerField(1, 365).default(1),
   usage: textField(500).default(''),
-  lines: z.array(lineInput).min(1).max(80),
+  lines: z.array(lineInput).min(1).max(MAX_LINE_COUNT),
 });
 export type PrescriptionInput = z.output<typeof prescriptionInput>;
 
+/** The keys of the safety warnings that the doctor confirmed. */
+export const confirmedWarningsField = z.array(textField(100)).max(1000).default([]);
+
+const cancellationSchema = z.object({
+  cause: z.enum(['staff', 'itemDeleted', 'patientDeleted']),
+  /** The staff member's reason, or the deleted item's name. */
+  text: z.string(),
+});
+export type Cancellation = z.infer<typeof cancellationSchema>;
+
 /** Name, strength, unit and price are copies made when the prescription was written. */
-const lineSchema = z.object({
+export const lineSchema = z.object({
   id: z.string(),
   prescriptionId: z.string(),
   itemId: z.string(),
@@ -60,6 +74,10 @@ export const prescriptionSchema = z.object({
   total: z.string(),
   createdAt: z.string(),
   dispensedAt: z.string().nullable(),
+  cancellation: cancellationSchema.nullable(),
+  /** True while a cancelled prescription waits for its doctor to reissue or dismiss it. */
+  sentBack: z.boolean(),
+  warnings: z.array(safetyWarningSchema.extend({ confirmed: z.boolean() })),
   lines: z.array(lineSchema),
 });
 export type Prescription = z.infer<typeof prescriptionSchema>;

@@ -15,7 +15,11 @@ const ticketSchema = z.object({
   status: z.enum(['waiting', 'called', 'in_consult', 'done', 'skipped']),
   createdAt: z.string(),
   calledAt: z.string().nullable(),
+  /** The booked time as `HH:mm`. Null for a walk-in. */
+  bookedTime: z.string().nullable(),
   visitId: z.string().nullable(),
+  visitStartedAt: z.string().nullable(),
+  visitClosedAt: z.string().nullable(),
   patient: patientSummarySchema,
 });
 export type Ticket = z.infer<typeof ticketSchema>;
@@ -44,6 +48,30 @@ export const ticketApi = defineEndpoints({
     summary: "Call the doctor's first waiting ticket",
     access: 'editFrontDesk',
     input: z.object({ doctorId: idField }),
+    output: ticketSchema,
+  },
+  call: {
+    method: 'post',
+    path: '/tickets/:id/call',
+    summary: 'Call a ticket again, or out of turn',
+    access: 'editFrontDesk',
+    input: idInput,
+    output: ticketSchema,
+  },
+  move: {
+    method: 'post',
+    path: '/tickets/:id/move',
+    summary: "Move a ticket to another doctor's queue, keeping its arrival order",
+    access: 'editFrontDesk',
+    input: idInput.extend({ doctorId: idField }),
+    output: ticketSchema,
+  },
+  markLeft: {
+    method: 'post',
+    path: '/tickets/:id/leave',
+    summary: 'Record that the patient left',
+    access: 'editFrontDesk',
+    input: idInput,
     output: ticketSchema,
   },
   skip: {

@@ -32,3 +32,7 @@ export function hasRole(staff: RoleHolder, role: Role): boolean {
 export function hasPermission(staff: RoleHolder, permission: Permission): boolean {
   return PERMISSIONS[permission].some((role) => hasRole(staff, role));
 }
+
+export function isActiveDoctor(staff: RoleHolder & { active: boolean }): boolean {
+  return staff.active && hasRole(staff, 'doctor');
+}

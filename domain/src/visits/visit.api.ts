@@ -1,44 +1,116 @@
 import { z } from 'zod';
-import { defineEndpoints, idInput, pageInput, pageOutput } from '../common/endpoint';
-import { idField, textField } from '../common/fields';
+import {
+  defineEndpoints,
+  htmlOutput,
+  idInput,
+  languageInput,
+  pageInput,
+  pageOutput,
+} from '../common/endpoint';
+import { idField, positiveDecimalField, requiredTextField } from '../common/fields';
 import { patientSummarySchema } from '../patients/patient.api';
-import { prescriptionInput, prescriptionSchema } from '../prescriptions/prescription.schema';
+import {
+  confirmedWarningsField,
+  MAX_PRESCRIPTION_COUNT,
+  prescriptionInput,
+  prescriptionSchema,
+} from '../prescriptions/prescription.schema';
+import { draftVersionInput, MAX_CHARGE_COUNT, visitDraftSchema } from './draft';
+import { MAX_RECORD_TEXT_LENGTH, recordInput } from './record';
+import { VITAL_NAMES, vitalsInput } from './vitals';
 
-const visitSchema = z.object({
+/** Cancelled prescriptions are excluded. */
+export const visitTotalSchema = z.object({
+  prescriptionTotal: z.string(),
+  chargeTotal: z.string(),
+  total: z.string(),
+});
+
+const chargeSchema = z.object({
+  serviceId: z.string(),
+  title: z.string(),
+  price: z.string(),
+  qty: z.string(),
+  amount: z.string(),
+});
+export type Charge = z.infer<typeof chargeSchema>;
+
+const chargeInput = z.object({ serviceId: idField, qty: positiveDecimalField(3, 1000) });
+
+const addendumSchema = z.object({
+  id: z.string(),
+  text: z.string(),
+  /** `draft` marks text that conflicted with another device's. */
+  source: z.enum(['correction', 'draft']),
+  authorName: z.string(),
+  createdAt: z.string(),
+});
+export type Addendum = z.infer<typeof addendumSchema>;
+
+/** The part of a visit that every role may read. */
+const visitHeaderSchema = z.object({
   id: z.string(),
   clinicId: z.string(),
   patientId: z.string(),
   doctorId: z.string(),
   ticketId: z.string(),
-  complaint: z.string(),
-  diagnosis: z.string(),
-  notes: z.string(),
   status: z.enum(['open', 'closed']),
+  date: z.string(),
   createdAt: z.string(),
   closedAt: z.string().nullable(),
   ticketNumber: z.number(),
   doctorName: z.string(),
   patient: patientSummarySchema,
+});
+
+const visitSchema = visitHeaderSchema.extend({
+  ...recordInput.shape,
+  vitals: z.partialRecord(z.enum(VITAL_NAMES), z.string().nullable()),
   prescriptions: z.array(prescriptionSchema),
+  charges: z.array(chargeSchema),
+  addenda: z.array(addendumSchema),
 });
 export type Visit = z.infer<typeof visitSchema>;
+
+const savedDraftSchema = z.object({
+  draft: visitDraftSchema.nullable(),
+  draftRevision: z.number(),
+});
+export type SavedDraft = z.infer<typeof savedDraftSchema>;
+
+const visitDetailSchema = visitSchema.extend({
+  ...savedDraftSchema.shape,
+  visitNumber: z.number(),
+});
+export type VisitDetail = z.infer<typeof visitDetailSchema>;
+
+const patientPageInput = pageInput.extend({ patientId: idField.optional() });
+const printInput = languageInput.extend({ id: idField });
 
 export const visitApi = defineEndpoints({
   list: {
     method: 'get',
     path: '/visits',
-    summary: 'List visits, newest first',
+    summary: 'List visits with their records, newest first',
     access: 'readVisits',
-    input: pageInput.extend({ patientId: idField.optional() }),
+    input: patientPageInput,
     output: pageOutput(visitSchema),
+  },
+  listTotals: {
+    method: 'get',
+    path: '/visit-totals',
+    summary: "List a patient's visits, or today's, with their totals and without their records",
+    access: 'readClinic',
+    input: patientPageInput,
+    output: pageOutput(visitHeaderSchema.extend({ total: z.string() })),
   },
   get: {
     method: 'get',
     path: '/visits/:id',
-    summary: 'Read a visit with its prescriptions',
+    summary: 'Read a visit with its draft',
     access: 'readVisits',
     input: idInput,
-    output: visitSchema,
+    output: visitDetailSchema,
   },
   start: {
     method: 'post',
@@ -48,17 +120,57 @@ export const visitApi = defineEndpoints({
     input: z.object({ ticketId: idField }),
     output: visitSchema,
   },
+  saveDraft: {
+    method: 'put',
+    path: '/visits/:id/draft',
+    summary: 'Save a draft. If another device changed or closed the visit, it becomes an addendum',
+    access: 'writeVisits',
+    input: languageInput.extend({
+      id: idField,
+      version: draftVersionInput,
+      draft: visitDraftSchema,
+    }),
+    output: savedDraftSchema.extend({ outcome: z.enum(['saved', 'superseded', 'conflict']) }),
+  },
   finish: {
     method: 'post',
     path: '/visits/:id/finish',
     summary: 'Close a visit and its ticket, and send its prescriptions to the pharmacy',
     access: 'writeVisits',
-    input: idInput.extend({
-      complaint: textField(2000),
-      diagnosis: textField(2000),
-      notes: textField(20_000).default(''),
-      prescriptions: z.array(prescriptionInput).max(20).default([]),
+    input: recordInput.extend({
+      ...languageInput.shape,
+      id: idField,
+      vitals: vitalsInput.default({}),
+      prescriptions: z.array(prescriptionInput).max(MAX_PRESCRIPTION_COUNT).default([]),
+      charges: z.array(chargeInput).max(MAX_CHARGE_COUNT).default([]),
+      confirmedWarnings: confirmedWarningsField,
+      completedFollowUpIds: z.array(idField).max(100).default([]),
+      draftVersion: draftVersionInput.optional(),
     }),
     output: visitSchema,
+  },
+  addAddendum: {
+    method: 'post',
+    path: '/visits/:id/addenda',
+    summary: 'Correct a visit by adding text to it',
+    access: 'writeVisits',
+    input: idInput.extend({ text: requiredTextField(MAX_RECORD_TEXT_LENGTH) }),
+    output: addendumSchema,
+  },
+  printRecord: {
+    method: 'get',
+    path: '/visits/:id/print',
+    summary: "Render the visit's record",
+    access: 'readVisits',
+    input: printInput,
+    output: htmlOutput,
+  },
+  printBill: {
+    method: 'get',
+    path: '/visits/:id/bill',
+    summary: "Render the visit's itemised bill",
+    access: 'readPrescriptions',
+    input: printInput,
+    output: htmlOutput,
   },
 });

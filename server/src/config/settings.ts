@@ -11,6 +11,8 @@ export const settingsSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
   HOST: z.string().optional(),
   PUBLIC_URL: z.url().optional(),
+  /** Where the web app is hosted, if not at PUBLIC_URL. */
+  WEB_APP_URL: z.url().optional(),
   CORS_ORIGINS: commaSeparatedList,
   /** The number of reverse proxies in front of the server. */
   TRUST_PROXY: z.coerce.number().int().min(0).default(0),

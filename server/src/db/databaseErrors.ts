@@ -2,6 +2,7 @@ import { DomainError } from '../shared/errors';
 
 /** Constraints that enforce a clinic rule, so that a violation is an expected refusal. */
 const CONSTRAINT_ERRORS: Record<string, () => DomainError> = {
+  appointments_no_overlap: () => new DomainError('SLOT_TAKEN'),
   staff_one_clinic_per_user: () => new DomainError('ALREADY_IN_CLINIC'),
   staff_unique_phone: () => new DomainError('PHONE_ALREADY_INVITED'),
   tickets_one_active_per_patient: () => new DomainError('ALREADY_QUEUED'),

@@ -1,5 +1,6 @@
 import type { Page, PageInput } from '@loquat/domain/common/endpoint';
 import { sql, type SelectQueryBuilder } from 'kysely';
+import type { Database } from './connection';
 
 /** `query` needs a total order, or rows can repeat across pages. */
 export async function fetchPage<Schema, Table extends keyof Schema, Row>(
@@ -24,4 +25,9 @@ export function matchesAnyId(column: string, ids: readonly string[]) {
 /** A LIKE pattern in which `%`, `_` and `\` in `text` match only themselves. */
 export function toSubstringPattern(text: string): string {
   return `%${text.replace(/[\\%_]/g, '\\$&')}%`;
+}
+
+/** Serializes the transactions that name the same `key`, where no row exists to lock. */
+export async function lockKey(db: Database, key: string): Promise<void> {
+  await sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`.execute(db);
 }

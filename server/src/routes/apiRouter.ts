@@ -1,16 +1,16 @@
-import { htmlOutput } from '@loquat/domain/common/endpoint';
-import express, { Router } from 'express';
+import { htmlOutput, workbookOutput } from '@loquat/domain/common/endpoint';
+import { Router } from 'express';
 import { sql } from 'kysely';
 import type { Dependencies } from '../shared/context';
 import { DomainError } from '../shared/errors';
 import { createAccessControl } from './accessControl';
+import { BODY_PARSERS } from './bodyParsers';
 import { executeRoute } from './executeRoute';
 import { ROUTES } from './index';
 
 export function createApiRouter(dependencies: Dependencies): Router {
   const router = Router();
   const getAccessMiddlewares = createAccessControl(dependencies);
-  const parseJsonBody = express.json({ limit: '1mb' });
 
   router.use((_request, response, next) => {
     // Records must not outlive sign-out in a shared tablet's HTTP cache.
@@ -24,14 +24,15 @@ export function createApiRouter(dependencies: Dependencies): Router {
   });
 
   for (const route of ROUTES) {
-    const { method, path, access, output } = route.endpoint;
+    const { method, path, access, output, bodyType = 'json' } = route.endpoint;
     router[method](
       path,
       ...getAccessMiddlewares(access),
-      parseJsonBody,
+      BODY_PARSERS[bodyType],
       async (request, response) => {
         const data = await executeRoute(route, dependencies, request, response);
         if (output === htmlOutput) response.type('html').send(data);
+        else if (output === workbookOutput) response.type('xlsx').send(data);
         else response.json({ success: true, data });
       },
     );

@@ -1,3 +1,4 @@
+import type { IncomingHttpHeaders } from 'node:http';
 import type { User } from '@loquat/domain/auth/auth.api';
 import type { Clinic } from '@loquat/domain/clinic/clinic.api';
 import { getClinicDay } from '@loquat/domain/clinic/clinicDay';
@@ -30,6 +31,10 @@ export interface DatabaseContext {
 export interface PublicContext extends DatabaseContext {
   dependencies: Omit<Dependencies, 'db'>;
   ipAddress: string;
+  /** The origin that links given to patients start with. */
+  publicUrl: string;
+  /** For verifying a webhook's signature. */
+  rawRequest: { headers: IncomingHttpHeaders; body: Buffer | string };
 }
 
 export interface Identity {

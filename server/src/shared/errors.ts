@@ -1,4 +1,5 @@
-import { getIssueMessage } from '@loquat/domain/common/validationMessages';
+import type { LocalizedText } from '@loquat/domain/common/language';
+import { describeIssue } from '@loquat/domain/common/validationMessages';
 import { getErrorText, type ErrorArguments, type ErrorCode } from '@loquat/domain/errors';
 import type { z } from 'zod';
 
@@ -16,8 +17,8 @@ export class DomainError<Code extends ErrorCode = ErrorCode> extends Error {
   }
 }
 
-export function createFieldError(path: string, message: string): DomainError {
-  return new DomainError('INVALID_INPUT', { fields: [{ path, message }] });
+export function createFieldError(path: string, text: LocalizedText): DomainError {
+  return new DomainError('INVALID_INPUT', { fields: [{ path, text, message: text.en }] });
 }
 
 /** A row of another clinic is reported exactly like a missing one. */
@@ -30,10 +31,11 @@ export function parseInput<Schema extends z.ZodType>(
   schema: Schema,
   input: unknown,
 ): z.output<Schema> {
-  const result = schema.safeParse(input, { error: (issue) => getIssueMessage(issue, 'en') });
+  const result = schema.safeParse(input, { reportInput: true });
   if (result.success) return result.data;
-  const fields = result.error.issues
-    .slice(0, MAX_REPORTED_FIELDS)
-    .map((issue) => ({ path: issue.path.join('.'), message: issue.message }));
+  const fields = result.error.issues.slice(0, MAX_REPORTED_FIELDS).map((issue) => {
+    const text = describeIssue(issue);
+    return { path: issue.path.join('.'), text, message: text.en };
+  });
   throw new DomainError('INVALID_INPUT', { fields });
 }

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { lockKey } from '../db/queries';
 import type { DatabaseContext } from './context';
 import { DomainError } from './errors';
 
@@ -15,7 +15,7 @@ export interface RateLimit {
  */
 export async function consumeRateLimits({ db, now }: DatabaseContext, limits: RateLimit[]) {
   for (const { key, maxCount, windowSeconds } of limits) {
-    await sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`.execute(db);
+    await lockKey(db, key);
     const windowStart = new Date(now.getTime() - windowSeconds * 1000);
     const blockingEvent = await db
       .selectFrom('rateLimitEvents')

@@ -12,13 +12,18 @@ export interface Route {
   handle: (context: PublicContext, input: unknown) => unknown;
 }
 
-/** Binds an endpoint to the service function whose context, input and output match it. */
+type HandlerResult<E extends Endpoint> = EndpointOutput<E> | undefined;
+
+/**
+ * Binds an endpoint to the function whose context, input and output match it.
+ * A result of `undefined`, as from a query that matched no row, answers 404.
+ */
 export function defineRoute<E extends Endpoint>(
   endpoint: E,
   handle: (
     context: HandlerContext<NoInfer<E>>,
     input: ParsedInput<NoInfer<E>>,
-  ) => EndpointOutput<NoInfer<E>> | Promise<EndpointOutput<NoInfer<E>>>,
+  ) => HandlerResult<NoInfer<E>> | Promise<HandlerResult<NoInfer<E>>>,
 ): Route {
   return { endpoint, handle: handle as Route['handle'] };
 }

@@ -1,15 +1,17 @@
 import { normalizeSearchTerm } from '@loquat/domain/common/search';
 import { pinyin, polyphonic } from 'pinyin-pro';
 
-const MAX_VARIANT_COUNT = 32;
+/** Bounds the text's size, which must fit a B-tree index entry, however long the name is. */
+const MAX_SYLLABLES_IN_VARIANTS = 200;
 
 function combineReadings(readingsPerSyllable: string[][]): string[] {
+  const maxVariantCount = Math.max(1, MAX_SYLLABLES_IN_VARIANTS / readingsPerSyllable.length);
   let variants = [''];
   for (const readings of readingsPerSyllable) {
     const distinctReadings = [...new Set(readings)];
     variants = variants
       .flatMap((prefix) => distinctReadings.map((reading) => prefix + reading))
-      .slice(0, MAX_VARIANT_COUNT);
+      .slice(0, maxVariantCount);
   }
   return variants;
 }

@@ -1,6 +1,5 @@
 export default /* sql */ `
 create extension if not exists btree_gist;
-create extension if not exists pg_trgm;
 
 -- Unlike numeric(p, s), these reject excess decimals instead of rounding, and add no padding.
 create domain quantity as numeric check (scale(value) <= 3);
@@ -15,7 +14,8 @@ end $$;
 create table users (
   id uuid primary key default gen_random_uuid(),
   phone text not null unique,
-  email text
+  email text,
+  language text
 );
 
 create table sign_in_codes (
@@ -61,7 +61,16 @@ create table clinics (
   low_stock_warn boolean not null default true,
   expiry_warn_days int not null default 60 check (expiry_warn_days >= 0),
   default_reorder_level quantity not null default 10 check (default_reorder_level >= 0),
+  channel_enabled boolean not null default false,
   created_at timestamptz not null default now()
+);
+
+create table clinic_keys (
+  clinic_id uuid not null references clinics,
+  purpose text not null,
+  secret text not null unique,
+  key_issued_at timestamptz not null,
+  primary key (clinic_id, purpose)
 );
 
 create table counters (

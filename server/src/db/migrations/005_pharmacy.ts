@@ -18,7 +18,7 @@ create table items (
   check ((pack_name is null) = (pack_size is null)),
   unique (clinic_id, id)
 );
-create index on items (clinic_id, name);
+create index on items (clinic_id, search_text, id);
 
 create table batches (
   id uuid primary key default gen_random_uuid(),
@@ -30,20 +30,37 @@ create table batches (
   unit_cost unit_price not null check (unit_cost >= 0),
   supplier text not null default '',
   held boolean not null default false,
+  hold_reason text not null default '',
   received_at timestamptz not null default now(),
   unique (clinic_id, id),
+  unique (item_id, id, clinic_id),
   foreign key (clinic_id, item_id) references items (clinic_id, id)
 );
-create index on batches (item_id, expiry);
 create index on batches (item_id) where qty_on_hand > 0;
 create index on batches (clinic_id, expiry) where qty_on_hand > 0;
+
+create table batch_changes (
+  id uuid primary key default gen_random_uuid(),
+  clinic_id uuid not null,
+  batch_id uuid not null,
+  staff_id uuid not null,
+  at timestamptz not null,
+  reason text not null,
+  before jsonb not null,
+  after jsonb not null,
+  foreign key (clinic_id, batch_id) references batches (clinic_id, id),
+  foreign key (clinic_id, staff_id) references staff (clinic_id, id)
+);
+create index on batch_changes (batch_id);
 
 create table stock_moves (
   id uuid primary key default gen_random_uuid(),
   clinic_id uuid not null,
   position bigint generated always as identity,
   batch_id uuid not null,
+  item_id uuid not null,
   type text not null,
+  write_off boolean not null default false,
   qty quantity not null,
   ref_id uuid,
   staff_id uuid not null,
@@ -54,17 +71,19 @@ create table stock_moves (
     or (type in ('in', 'undo') and qty > 0)
     or (type in ('dispense', 'expire', 'use', 'return') and qty < 0)
   ),
-  foreign key (clinic_id, batch_id) references batches (clinic_id, id),
+  foreign key (item_id, batch_id, clinic_id) references batches (item_id, id, clinic_id),
   foreign key (clinic_id, staff_id) references staff (clinic_id, id)
 );
-create index on stock_moves (batch_id, position);
-create index on stock_moves (clinic_id, at);
+create index on stock_moves (batch_id);
+create index on stock_moves (item_id, position);
+create index on stock_moves (clinic_id, at, position) include (item_id, type, qty);
+create index on stock_moves (clinic_id) where write_off;
 create index on stock_moves (ref_id) where ref_id is not null;
 
 -- The only writer of qty_on_hand, so that each batch equals the sum of its movements.
 create function apply_stock_moves() returns trigger language plpgsql as $$
 begin
-  update batches set qty_on_hand = qty_on_hand + totals.qty
+  update batches set qty_on_hand = trim_scale(qty_on_hand + totals.qty)
   from (select batch_id, sum(qty) as qty from inserted_moves group by batch_id) totals
   where batches.id = totals.batch_id;
   return null;

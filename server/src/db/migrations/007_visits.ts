@@ -8,6 +8,8 @@ create table visits (
   complaint text not null default '',
   diagnosis text not null default '',
   notes text not null default '',
+  fields jsonb not null default '{}',
+  vitals jsonb not null default '{}',
   status text not null default 'open' check (status in ('open', 'closed')),
   created_at timestamptz not null default now(),
   closed_at timestamptz,
@@ -17,8 +19,33 @@ create table visits (
   foreign key (clinic_id, doctor_id) references staff (clinic_id, id),
   foreign key (clinic_id, ticket_id) references tickets (clinic_id, id)
 );
-create index on visits (patient_id, created_at);
+create index on visits (patient_id, closed_at);
 create index on visits (clinic_id, closed_at);
+
+create table visit_drafts (
+  visit_id uuid primary key,
+  clinic_id uuid not null,
+  draft jsonb not null,
+  draft_revision int not null,
+  last_editor_id uuid,
+  editors jsonb not null,
+  foreign key (clinic_id, visit_id) references visits (clinic_id, id)
+);
+
+create table visit_addenda (
+  id uuid primary key default gen_random_uuid(),
+  clinic_id uuid not null,
+  visit_id uuid not null,
+  staff_id uuid not null,
+  text text not null,
+  source text not null check (source in ('correction', 'draft')),
+  created_at timestamptz not null,
+  foreign key (clinic_id, visit_id) references visits (clinic_id, id),
+  foreign key (clinic_id, staff_id) references staff (clinic_id, id)
+);
+create index on visit_addenda (visit_id);
+create trigger append_only before update or delete on visit_addenda
+  for each statement execute function reject_modification();
 
 create table visit_charges (
   id uuid primary key default gen_random_uuid(),

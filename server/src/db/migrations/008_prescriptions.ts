@@ -11,6 +11,9 @@ create table prescriptions (
   total amount not null,
   created_at timestamptz not null default now(),
   dispensed_at timestamptz,
+  cancellation jsonb,
+  sent_back boolean not null default false,
+  warnings jsonb not null default '[]',
   check ((status = 'dispensed') = (dispensed_at is not null)),
   unique (clinic_id, id),
   foreign key (clinic_id, visit_id) references visits (clinic_id, id)
@@ -18,6 +21,18 @@ create table prescriptions (
 create index on prescriptions (visit_id);
 create index on prescriptions (clinic_id, status, position);
 create index on prescriptions (clinic_id, dispensed_at);
+create index on prescriptions (clinic_id) where sent_back;
+
+create table formulas (
+  id uuid primary key default gen_random_uuid(),
+  clinic_id uuid not null,
+  doctor_id uuid not null,
+  name text not null,
+  search_text text not null,
+  prescription jsonb not null,
+  foreign key (clinic_id, doctor_id) references staff (clinic_id, id)
+);
+create index on formulas (doctor_id);
 
 create table prescription_lines (
   id uuid primary key default gen_random_uuid(),

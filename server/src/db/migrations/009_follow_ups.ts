@@ -7,7 +7,13 @@ create table follow_ups (
   due date not null,
   status text not null default 'due' check (status in ('due', 'done', 'cancelled')),
   note text not null default '',
-  unique (clinic_id, id),
+  doctor_id uuid,
+  outcome text not null default '',
+  repeat_days int check (repeat_days > 0),
+  no_answer_count int not null default 0,
+  last_no_answer_at timestamptz,
+  closed_at timestamptz,
+  foreign key (clinic_id, doctor_id) references staff (clinic_id, id),
   foreign key (clinic_id, patient_id) references patients (clinic_id, id),
   foreign key (clinic_id, visit_id) references visits (clinic_id, id)
 );

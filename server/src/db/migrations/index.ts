@@ -7,6 +7,8 @@ import storefront from './006_storefront';
 import visits from './007_visits';
 import prescriptions from './008_prescriptions';
 import followUps from './009_follow_ups';
+import content from './010_content';
+import history from './011_history';
 
 /** Applied in name order. A released migration is never edited: add a new one. */
 export const MIGRATIONS: Record<string, string> = {
@@ -19,4 +21,6 @@ export const MIGRATIONS: Record<string, string> = {
   '007_visits': visits,
   '008_prescriptions': prescriptions,
   '009_follow_ups': followUps,
+  '010_content': content,
+  '011_history': history,
 };

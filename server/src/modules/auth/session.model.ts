@@ -1,5 +1,6 @@
+import type { User } from '@loquat/domain/auth/auth.api';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
-import type { DatabaseContext, Identity } from '../../shared/context';
+import type { DatabaseContext, Identity, UserContext } from '../../shared/context';
 import { STAFF_COLUMNS } from '../staff/staff.model';
 
 export function upsertUser({ db }: DatabaseContext, phone: string) {
@@ -7,8 +8,24 @@ export function upsertUser({ db }: DatabaseContext, phone: string) {
     .insertInto('users')
     .values({ phone })
     .onConflict((conflict) => conflict.column('phone').doUpdateSet({ phone }))
-    .returning(['id', 'phone', 'email'])
+    .returningAll()
     .executeTakeFirstOrThrow();
+}
+
+export function findUserByPhone({ db }: DatabaseContext, phone: string) {
+  return db.selectFrom('users').selectAll().where('phone', '=', phone).executeTakeFirst();
+}
+
+export function updateUserRow(
+  { db, user }: UserContext,
+  changes: Partial<Pick<User, 'email' | 'language'>>,
+) {
+  return db
+    .updateTable('users')
+    .set({ ...changes, id: user.id })
+    .where('id', '=', user.id)
+    .returningAll()
+    .executeTakeFirst();
 }
 
 export async function insertSession(
@@ -38,7 +55,7 @@ export async function findIdentity(
     )
     .leftJoin('clinics', 'clinics.id', 'membership.clinicId')
     .selectAll('clinics')
-    .select(['users.id as userId', 'users.phone as userPhone', 'users.email as userEmail'])
+    .select((eb) => eb.fn.toJson('users').as('user'))
     .select((eb) =>
       jsonObjectFrom(
         eb.selectFrom('staff').select(STAFF_COLUMNS).whereRef('staff.id', '=', 'membership.id'),
@@ -49,11 +66,6 @@ export async function findIdentity(
     .executeTakeFirst();
   if (!row) return undefined;
 
-  const { userId, userPhone, userEmail, staff, ...clinic } = row;
-  return {
-    tokenHash,
-    user: { id: userId, phone: userPhone, email: userEmail },
-    staff,
-    clinic: staff ? (clinic as Identity['clinic']) : null,
-  };
+  const { user, staff, ...clinic } = row;
+  return { tokenHash, user, staff, clinic: staff ? (clinic as Identity['clinic']) : null };
 }

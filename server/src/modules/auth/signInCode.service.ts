@@ -8,11 +8,13 @@ import type { PublicContext } from '../../shared/context';
 import { DomainError } from '../../shared/errors';
 import { consumeRateLimits } from '../../shared/rateLimits';
 import { hashSecret } from '../../shared/secrets';
+import { findUserByPhone } from './session.model';
 import { createSession } from './session.service';
 import { deleteSignInCode, incrementAttemptCount, upsertSignInCode } from './signInCode.model';
 
 const CODE_LIFETIME_MINUTES = 5;
 const MAX_ATTEMPT_COUNT = 5;
+const MAIL_SUBJECT = { en: 'Your Loquat sign-in code', zh: '枇杷诊所登录验证码' };
 
 function hashCode(phone: string, code: string): string {
   return hashSecret(`${phone}:${code}`);
@@ -27,8 +29,11 @@ function buildCodeMessage(code: string): LocalizedText {
 
 export async function sendSignInCode(
   { db, now, ipAddress, dependencies }: PublicContext,
-  { phone, language }: ParsedInput<typeof authApi.sendCode>,
+  { phone, language, channel }: ParsedInput<typeof authApi.sendCode>,
 ): Promise<null> {
+  const { smsSender, mailSender, logger } = dependencies;
+  if (channel === 'mail' && !mailSender) throw new DomainError('MAIL_NOT_CONFIGURED');
+
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
   await db.transaction().execute(async (transaction) => {
     const context = { db: transaction, now };
@@ -42,10 +47,19 @@ export async function sendSignInCode(
     await upsertSignInCode(context, { phone, codeHash: hashCode(phone, code), expiresAt });
   });
 
+  const text = buildCodeMessage(code)[language];
+  const logFailure = (error: unknown) => logger.error({ error }, 'Sign-in code delivery failed');
+  if (channel === 'mail') {
+    const to = (await findUserByPhone({ db, now }, phone))?.email;
+    // Not awaited: a delay or an error would reveal that the phone has an account.
+    if (to) mailSender?.send({ to, subject: MAIL_SUBJECT[language], text }).catch(logFailure);
+    return null;
+  }
+
   try {
-    await dependencies.smsSender.send({ to: phone, text: buildCodeMessage(code)[language] });
+    await smsSender.send({ to: phone, text });
   } catch (error) {
-    dependencies.logger.error({ error }, 'Sign-in code delivery failed');
+    logFailure(error);
     throw new DomainError('CODE_DELIVERY_FAILED');
   }
   return null;

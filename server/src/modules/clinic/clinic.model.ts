@@ -4,6 +4,10 @@ import type { ClinicTable } from './clinic.tables';
 
 // Every role reads every column of `clinics`: store secrets in other tables.
 
+export function findClinic({ db }: DatabaseContext, id: string) {
+  return db.selectFrom('clinics').selectAll().where('id', '=', id).executeTakeFirst();
+}
+
 export function insertClinic(
   { db, now }: DatabaseContext,
   clinic: Omit<Insertable<ClinicTable>, 'createdAt'>,

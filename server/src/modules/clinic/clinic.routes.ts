@@ -1,10 +1,9 @@
 import { clinicApi } from '@loquat/domain/clinic/clinic.api';
 import { defineRoute } from '../../shared/route';
-import { updateClinicRow } from './clinic.model';
-import { createClinic } from './clinic.service';
+import { createClinic, updateClinic } from './clinic.service';
 
 export const clinicRoutes = [
   defineRoute(clinicApi.create, createClinic),
   defineRoute(clinicApi.get, (context) => context.clinic),
-  defineRoute(clinicApi.update, updateClinicRow),
+  defineRoute(clinicApi.update, updateClinic),
 ];

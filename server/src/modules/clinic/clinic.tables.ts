@@ -15,9 +15,14 @@ export interface ClinicTable {
   lowStockWarn: Generated<boolean>;
   expiryWarnDays: Generated<number>;
   defaultReorderLevel: Generated<string>;
+  channelEnabled: Generated<boolean>;
   createdAt: Instant;
 }
 
+export const KEY_PURPOSES = ['display', 'bookingLink', 'webhook'] as const;
+export type KeyPurpose = (typeof KEY_PURPOSES)[number];
+
 export interface ClinicTables {
+  clinicKeys: { clinicId: string; purpose: KeyPurpose; secret: string; keyIssuedAt: Instant };
   clinics: ClinicTable;
 }

@@ -1,7 +1,7 @@
 import type { StockAlerts } from '@loquat/domain/dashboard/dashboard.api';
 import type { StaffContext } from '../../shared/context';
 import { selectExpiringBatches } from '../pharmacy/batch.model';
-import { selectLowStockItems } from '../pharmacy/item.model';
+import { selectLowStockItems } from '../pharmacy/inventory.model';
 
 const ALERT_ROW_COUNT = 4;
 

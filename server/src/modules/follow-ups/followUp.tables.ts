@@ -1,5 +1,5 @@
 import type { Generated } from 'kysely';
-import type { ClinicRow } from '../../db/columns';
+import type { ClinicRow, Instant } from '../../db/columns';
 
 export interface FollowUpTable extends ClinicRow {
   patientId: string;
@@ -7,6 +7,12 @@ export interface FollowUpTable extends ClinicRow {
   due: string;
   status: Generated<'due' | 'done' | 'cancelled'>;
   note: Generated<string>;
+  doctorId: string | null;
+  outcome: Generated<string>;
+  repeatDays: number | null;
+  noAnswerCount: Generated<number>;
+  lastNoAnswerAt: Instant | null;
+  closedAt: Instant | null;
 }
 
 export interface FollowUpTables {

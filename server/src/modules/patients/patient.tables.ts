@@ -10,6 +10,11 @@ export interface PatientTable extends ClinicRow {
   gender: Gender;
   birthDate: string | null;
   allergies: Generated<string>;
+  birthDateEstimated: Generated<boolean>;
+  address: Generated<string>;
+  insuranceNumber: Generated<string>;
+  version: Generated<number>;
+  mergedIntoId: string | null;
   channelOpenId: string | null;
   createdAt: Instant;
   deletedAt: Instant | null;
@@ -17,4 +22,12 @@ export interface PatientTable extends ClinicRow {
 
 export interface PatientTables {
   patients: PatientTable;
+  patientNotes: ClinicRow & {
+    position: Generated<number>;
+    patientId: string;
+    staffId: string;
+    clientNoteId: string;
+    text: string;
+    createdAt: Instant;
+  };
 }

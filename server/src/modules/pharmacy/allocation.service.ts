@@ -22,7 +22,7 @@ export async function deductStock(
   context: StaffContext,
   demands: readonly (Demand & { name: string; unit: string })[],
   move: Pick<NewStockMove, 'type' | 'refId' | 'reason'>,
-): Promise<Allocation[]> {
+) {
   const allocations = await planAllocations(context, demands);
   const shortages = allocations.filter(hasShortage).map(({ itemId, shortage }) => {
     const { name, unit } = requireFound(demands.find((demand) => demand.itemId === itemId));
@@ -30,10 +30,12 @@ export async function deductStock(
   });
   if (shortages.length > 0) throw new DomainError('INSUFFICIENT_STOCK', { shortages });
 
-  const picks = allocations.flatMap((allocation) => allocation.picks);
+  const picks = allocations.flatMap(({ itemId, picks }) =>
+    picks.map((pick) => ({ ...pick, itemId })),
+  );
   await insertStockMoves(
     context,
-    picks.map(({ batchId, qty }) => ({ ...move, batchId, qty: `-${qty}` })),
+    picks.map((pick) => ({ ...move, ...pick, qty: `-${pick.qty}` })),
   );
-  return allocations;
+  return picks;
 }

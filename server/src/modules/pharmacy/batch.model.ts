@@ -1,33 +1,31 @@
 import { shiftDay } from '@loquat/domain/common/days';
 import type { ParsedInput } from '@loquat/domain/common/endpoint';
+import { normalizeSearchTerm } from '@loquat/domain/common/search';
 import type { StockBatch } from '@loquat/domain/pharmacy/allocation';
 import type { batchApi } from '@loquat/domain/pharmacy/batch.api';
 import { hasPermission } from '@loquat/domain/staff/permissions';
-import { sql, type Insertable } from 'kysely';
-import { jsonObjectFrom } from 'kysely/helpers/postgres';
-import { fetchPage, matchesAnyId } from '../../db/queries';
+import { sql, type Insertable, type Updateable } from 'kysely';
+import { buildBulkInsert } from '../../db/bulkInsert';
+import { fetchPage, matchesAnyId, toSubstringPattern } from '../../db/queries';
 import type { ClinicContext, StaffContext } from '../../shared/context';
+import { embedItemLabel } from './item.model';
 import type { BatchTable } from './pharmacy.tables';
 
 /** A literal instead of a parameter, so that the planner can use the partial indexes. */
-const HAS_STOCK = sql<boolean>`batches.qty_on_hand > 0`;
+export const HAS_STOCK = sql<boolean>`batches.qty_on_hand > 0`;
+const ITEM_SEARCH_TEXT = sql<string>`(select search_text from items where id = batches.item_id)`;
 
-function buildBatchQuery({ db, clinic, staff }: StaffContext) {
+function buildStockBatchQuery({ db, clinic }: ClinicContext) {
   return db
     .selectFrom('batches')
-    .select(['id', 'itemId', 'batchNo', 'expiry', 'qtyOnHand', 'supplier', 'held', 'receivedAt'])
-    .select((eb) =>
-      jsonObjectFrom(
-        eb
-          .selectFrom('items')
-          .select(['name', 'strength', 'kind', 'unit'])
-          .whereRef('items.id', '=', 'batches.itemId'),
-      )
-        .$notNull()
-        .as('item'),
-    )
-    .$if(hasPermission(staff, 'manageStock'), (query) => query.select('unitCost'))
+    .select(['id', 'itemId', 'batchNo', 'expiry', 'receivedAt', 'qtyOnHand', 'held'])
     .where('clinicId', '=', clinic.id);
+}
+
+function buildBatchQuery(context: StaffContext) {
+  return buildStockBatchQuery(context)
+    .select((eb) => ['supplier', 'holdReason', embedItemLabel(eb.ref('batches.itemId'))])
+    .$if(hasPermission(context.staff, 'manageStock'), (query) => query.select('unitCost'));
 }
 
 export function selectBatches(context: StaffContext, input: ParsedInput<typeof batchApi.list>) {
@@ -38,6 +36,30 @@ export function selectBatches(context: StaffContext, input: ParsedInput<typeof b
     .orderBy('id');
   if (input.itemId) query = query.where('itemId', '=', input.itemId);
   return fetchPage(query, input);
+}
+
+export function searchBatchesInStock(
+  context: StaffContext,
+  { q, ...page }: ParsedInput<typeof batchApi.listInStock>,
+) {
+  let query = buildBatchQuery(context)
+    .where(HAS_STOCK)
+    .orderBy(ITEM_SEARCH_TEXT)
+    .orderBy('expiry')
+    .orderBy('id');
+  if (q) {
+    query = query.where((eb) =>
+      eb.or([
+        eb(ITEM_SEARCH_TEXT, 'like', toSubstringPattern(normalizeSearchTerm(q))),
+        eb('batchNo', 'ilike', toSubstringPattern(q)),
+      ]),
+    );
+  }
+  return fetchPage(query, page);
+}
+
+export function selectAllBatchesInStock(context: StaffContext) {
+  return buildBatchQuery(context).where(HAS_STOCK).orderBy('expiry').orderBy('id').execute();
 }
 
 /** Returns the batches in the order of `ids`. */
@@ -61,24 +83,44 @@ export function selectExpiringBatches(context: StaffContext, limit: number) {
 }
 
 export function selectStockBatches(
-  { db, clinic }: ClinicContext,
+  context: ClinicContext,
   itemIds: readonly string[],
 ): Promise<StockBatch[]> {
-  return db
-    .selectFrom('batches')
-    .select(['id', 'itemId', 'batchNo', 'expiry', 'receivedAt', 'qtyOnHand', 'held'])
-    .where('clinicId', '=', clinic.id)
+  return buildStockBatchQuery(context)
     .where(matchesAnyId('itemId', itemIds))
     .where(HAS_STOCK)
     .execute();
 }
 
-export async function insertBatches(
-  { db, clinic, now }: ClinicContext,
-  batches: Omit<Insertable<BatchTable>, 'clinicId' | 'receivedAt'>[],
+export async function selectRecentSuppliers({ db, clinic }: ClinicContext) {
+  const rows = await db
+    .selectFrom('batches')
+    .select('supplier')
+    .where('clinicId', '=', clinic.id)
+    .where('supplier', '<>', '')
+    .groupBy('supplier')
+    .orderBy(sql`max(received_at)`, 'desc')
+    .limit(50)
+    .execute();
+  return { items: rows.map((row) => row.supplier) };
+}
+
+export type NewBatch = Omit<Insertable<BatchTable>, 'clinicId' | 'receivedAt'>;
+
+export async function insertBatches({ db, clinic, now }: ClinicContext, batches: NewBatch[]) {
+  const rows = batches.map((batch) => ({ ...batch, clinicId: clinic.id, receivedAt: now }));
+  await buildBulkInsert(db, 'batches', rows).execute();
+}
+
+export async function updateBatchRow(
+  { db, clinic }: ClinicContext,
+  id: string,
+  changes: Updateable<BatchTable>,
 ): Promise<void> {
   await db
-    .insertInto('batches')
-    .values(batches.map((batch) => ({ ...batch, clinicId: clinic.id, receivedAt: now })))
+    .updateTable('batches')
+    .set(changes)
+    .where('clinicId', '=', clinic.id)
+    .where('id', '=', id)
     .execute();
 }

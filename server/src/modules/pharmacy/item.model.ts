@@ -1,81 +1,29 @@
-import { shiftDay } from '@loquat/domain/common/days';
-import type { ParsedInput } from '@loquat/domain/common/endpoint';
-import { normalizeSearchTerm } from '@loquat/domain/common/search';
-import type { itemApi, StockFilter } from '@loquat/domain/pharmacy/item.api';
-import { sql, type Insertable } from 'kysely';
-import { fetchPage, matchesAnyId, toSubstringPattern } from '../../db/queries';
+import { expressionBuilder, sql, type Expression, type Insertable, type Updateable } from 'kysely';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import { buildBulkInsert } from '../../db/bulkInsert';
+import { matchesAnyId } from '../../db/queries';
+import type { Tables } from '../../db/tables';
 import type { ClinicContext } from '../../shared/context';
 import type { ItemTable } from './pharmacy.tables';
 
-function buildItemQuery({ db, clinic }: ClinicContext) {
+/** Includes deleted items. */
+export function buildItemQuery({ db, clinic }: ClinicContext) {
   return db.selectFrom('items').selectAll('items').where('items.clinicId', '=', clinic.id);
 }
 
-function buildInventoryQuery(context: ClinicContext, filter?: StockFilter) {
-  const { clinic, today } = context;
-  const query = buildItemQuery(context)
-    .crossJoinLateral((eb) =>
-      eb
-        .selectFrom('batches')
-        .select([
-          sql<string>`coalesce(sum(qty_on_hand), 0)`.as('qtyOnHand'),
-          sql<string>`coalesce(sum(qty_on_hand) filter (where expiry >= ${today} and not held), 0)`.as(
-            'usableQty',
-          ),
-          sql<string>`coalesce(sum(qty_on_hand) filter (where expiry < ${today}), 0)`.as(
-            'expiredQty',
-          ),
-          sql<string | null>`min(expiry)`.as('nearestExpiry'),
-        ])
-        .whereRef('batches.itemId', '=', 'items.id')
-        .where(sql<boolean>`qty_on_hand > 0`)
-        .as('stock'),
-    )
-    .selectAll('stock')
-    .where('items.deletedAt', 'is', null);
-
-  switch (filter) {
-    case 'low':
-      return query.whereRef('stock.usableQty', '<=', 'items.reorderLevel');
-    case 'expiring':
-      return query.where('stock.nearestExpiry', '<=', shiftDay(today, clinic.expiryWarnDays));
-    case 'expired':
-      return query.where('stock.nearestExpiry', '<', today);
-    case undefined:
-      return query;
-  }
-}
-
-export function searchInventory(context: ClinicContext, input: ParsedInput<typeof itemApi.list>) {
-  const pattern = toSubstringPattern(normalizeSearchTerm(input.q ?? ''));
-  const query = buildInventoryQuery(context, input.filter)
-    .where('items.searchText', 'like', pattern)
-    .orderBy('items.searchText')
-    .orderBy('items.id');
-  return fetchPage(query, input);
-}
-
-export function selectCatalog(context: ClinicContext) {
-  return buildInventoryQuery(context).orderBy('items.searchText').orderBy('items.id').execute();
-}
-
-/** Most depleted first. Each row carries the `totalCount` of low-stock items. */
-export function selectLowStockItems(context: ClinicContext, limit: number) {
-  return buildInventoryQuery(context, 'low')
-    .select((eb) => eb.fn.countAll<number>().over().as('totalCount'))
-    .orderBy(sql`stock.usable_qty / nullif(items.reorder_level, 0) nulls first`)
-    .orderBy('items.id')
-    .limit(limit)
-    .execute();
-}
-
-export function findItemWithStock(context: ClinicContext, id: string) {
-  return buildInventoryQuery(context).where('items.id', '=', id).executeTakeFirst();
+/** An `item` column for another table's query. `itemId` refers to the outer row. */
+export function embedItemLabel(itemId: Expression<string>) {
+  const labelQuery = expressionBuilder<Tables>()
+    .selectFrom('items as labelled')
+    .select(['name', 'strength', 'kind', 'unit', 'packName'])
+    .select(sql<string | null>`pack_size::text`.as('packSize'))
+    .where('labelled.id', '=', itemId);
+  return jsonObjectFrom(labelQuery).$notNull().as('item');
 }
 
 /**
  * Serializes the stock changes of these items. Every stock write calls this before it reads
- * batches or locks a prescription; locking in id order prevents deadlocks. Includes deleted items.
+ * batches or locks a prescription. Locking in id order prevents deadlocks.
  */
 export function lockItems(context: ClinicContext, ids: readonly string[]) {
   return buildItemQuery(context)
@@ -85,10 +33,7 @@ export function lockItems(context: ClinicContext, ids: readonly string[]) {
     .execute();
 }
 
-/**
- * Conflicts only with FOR UPDATE, which deleting an item or changing its unit must take, so
- * prescribing never waits for dispensing. Includes deleted items.
- */
+/** Conflicts only with `lockItemExclusively`, so prescribing never waits for dispensing. */
 export function lockItemsForPrescribing(context: ClinicContext, ids: readonly string[]) {
   return buildItemQuery(context)
     .where(matchesAnyId('id', ids))
@@ -97,13 +42,36 @@ export function lockItemsForPrescribing(context: ClinicContext, ids: readonly st
     .execute();
 }
 
-export function insertItem(
+/** Blocks both stock changes and prescribing, for editing or deleting the item. */
+export function lockItemExclusively(context: ClinicContext, id: string) {
+  return buildItemQuery(context).where('id', '=', id).forUpdate().executeTakeFirst();
+}
+
+export async function hasItemBeenUsed({ db }: ClinicContext, id: string): Promise<boolean> {
+  const { rows } = await sql`select 1
+    where exists (select from batches where item_id = ${id})
+      or exists (select from prescription_lines where item_id = ${id})`.execute(db);
+  return rows.length > 0;
+}
+
+export async function insertItems(
   { db, clinic }: ClinicContext,
-  item: Omit<Insertable<ItemTable>, 'clinicId'>,
+  items: Omit<Insertable<ItemTable>, 'clinicId'>[],
+): Promise<void> {
+  const rows = items.map((item) => ({ ...item, clinicId: clinic.id }));
+  await buildBulkInsert(db, 'items', rows).execute();
+}
+
+export function updateItemRow(
+  { db, clinic }: ClinicContext,
+  id: string,
+  changes: Updateable<ItemTable>,
 ) {
   return db
-    .insertInto('items')
-    .values({ ...item, clinicId: clinic.id })
-    .returning('id')
+    .updateTable('items')
+    .set(changes)
+    .where('clinicId', '=', clinic.id)
+    .where('id', '=', id)
+    .returningAll()
     .executeTakeFirstOrThrow();
 }

@@ -1,6 +1,9 @@
+import type { BatchChange } from '@loquat/domain/pharmacy/batch.api';
+import type { HerbGroup } from '@loquat/domain/pharmacy/herbGroups';
 import type { ItemKind } from '@loquat/domain/pharmacy/item.api';
+import type { StockMoveType } from '@loquat/domain/pharmacy/stock.api';
 import type { Generated, GeneratedAlways } from 'kysely';
-import type { ClinicRow, Instant } from '../../db/columns';
+import type { ClinicRow, Instant, Json } from '../../db/columns';
 
 export interface ItemTable extends ClinicRow {
   name: string;
@@ -14,7 +17,7 @@ export interface ItemTable extends ClinicRow {
   packName: string | null;
   packSize: string | null;
   maxDose: string | null;
-  herbGroup: string | null;
+  herbGroup: HerbGroup | null;
   deletedAt: Instant | null;
 }
 
@@ -27,13 +30,17 @@ export interface BatchTable extends ClinicRow {
   unitCost: string;
   supplier: string;
   held: Generated<boolean>;
+  holdReason: Generated<string>;
   receivedAt: Instant;
 }
 
 export interface StockMoveTable extends ClinicRow {
   position: GeneratedAlways<number>;
   batchId: string;
-  type: 'in' | 'dispense' | 'adjust' | 'expire' | 'use' | 'return' | 'undo';
+  itemId: string;
+  type: StockMoveType;
+  /** Distinguishes a write-off from a count among `adjust` movements. */
+  writeOff: Generated<boolean>;
   qty: string;
   /** The prescription's id on `dispense` and `undo` movements. */
   refId: string | null;
@@ -45,5 +52,13 @@ export interface StockMoveTable extends ClinicRow {
 export interface PharmacyTables {
   items: ItemTable;
   batches: BatchTable;
+  batchChanges: ClinicRow & {
+    batchId: string;
+    staffId: string;
+    at: Instant;
+    reason: string;
+    before: Json<BatchChange['before']>;
+    after: Json<BatchChange['after']>;
+  };
   stockMoves: StockMoveTable;
 }

@@ -1,13 +1,11 @@
 import type { ParsedInput } from '@loquat/domain/common/endpoint';
 import type { prescriptionApi } from '@loquat/domain/prescriptions/prescription.api';
-import type { Prescription } from '@loquat/domain/prescriptions/prescription.schema';
-import type { ExpressionBuilder, Updateable } from 'kysely';
+import type { ExpressionBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { fetchPage, matchesAnyId } from '../../db/queries';
 import type { Tables } from '../../db/tables';
 import type { ClinicContext } from '../../shared/context';
 import { embedPatientSummary } from '../patients/patient.model';
-import type { PrescriptionTable } from './prescription.tables';
 
 /** Decimals are cast to text, because JSON would carry them as floating-point numbers. */
 function embedLines(eb: ExpressionBuilder<Tables, 'prescriptions'>) {
@@ -46,6 +44,9 @@ function buildPrescriptionQuery({ db, clinic }: ClinicContext) {
       'prescriptions.total',
       'prescriptions.createdAt',
       'prescriptions.dispensedAt',
+      'prescriptions.cancellation',
+      'prescriptions.sentBack',
+      'prescriptions.warnings',
     ])
     .select(embedLines)
     .where('prescriptions.clinicId', '=', clinic.id);
@@ -69,11 +70,20 @@ export function selectPrescriptions(
   context: ClinicContext,
   input: ParsedInput<typeof prescriptionApi.list>,
 ) {
-  const direction = input.status === 'pending' ? 'asc' : 'desc';
-  let query = buildRecordQuery(context).orderBy('prescriptions.position', direction);
+  let query = buildRecordQuery(context);
+  if (input.status === 'dispensed') query = query.orderBy('prescriptions.dispensedAt', 'desc');
+  query = query.orderBy('prescriptions.position', input.status === 'pending' ? 'asc' : 'desc');
   if (input.status) query = query.where('prescriptions.status', '=', input.status);
   if (input.patientId) query = query.where('visits.patientId', '=', input.patientId);
   return fetchPage(query, input);
+}
+
+export function selectSentBackPrescriptions(context: ClinicContext, doctorId: string) {
+  return buildRecordQuery(context)
+    .where((eb) => eb.ref('prescriptions.sentBack'))
+    .where('visits.doctorId', '=', doctorId)
+    .orderBy('prescriptions.position')
+    .execute();
 }
 
 export function findPrescription(context: ClinicContext, id: string) {
@@ -85,35 +95,4 @@ export function selectVisitPrescriptions(context: ClinicContext, visitIds: reado
     .where(matchesAnyId('prescriptions.visitId', visitIds))
     .orderBy('prescriptions.position')
     .execute();
-}
-
-export async function insertPrescription(
-  { db, clinic }: ClinicContext,
-  { lines, ...prescription }: Prescription,
-): Promise<void> {
-  await db
-    .insertInto('prescriptions')
-    .values({ ...prescription, clinicId: clinic.id })
-    .execute();
-  await db
-    .insertInto('prescriptionLines')
-    .values(lines.map((line, position) => ({ ...line, position, clinicId: clinic.id })))
-    .execute();
-}
-
-/** Returns false if the prescription is not pending. Of two concurrent calls, one succeeds. */
-export async function updatePendingPrescription(
-  { db, clinic }: ClinicContext,
-  id: string,
-  changes: Updateable<PrescriptionTable>,
-): Promise<boolean> {
-  const updated = await db
-    .updateTable('prescriptions')
-    .set(changes)
-    .where('clinicId', '=', clinic.id)
-    .where('id', '=', id)
-    .where('status', '=', 'pending')
-    .returning('id')
-    .executeTakeFirst();
-  return updated !== undefined;
 }

@@ -1,10 +1,26 @@
+import { displayApi } from '@loquat/domain/queue/display.api';
 import { ticketApi } from '@loquat/domain/queue/ticket.api';
 import { defineRoute } from '../../shared/route';
-import { callNextTicket, createTicket, listTickets, skipTicket } from './ticket.service';
+import { getDisplayBoard, getDisplayLink, replaceDisplayKey } from './display.service';
+import {
+  callNextTicket,
+  callTicket,
+  createTicket,
+  listTickets,
+  markTicketLeft,
+  moveTicket,
+  skipTicket,
+} from './ticket.service';
 
 export const queueRoutes = [
   defineRoute(ticketApi.list, listTickets),
   defineRoute(ticketApi.create, createTicket),
   defineRoute(ticketApi.callNext, callNextTicket),
+  defineRoute(ticketApi.call, callTicket),
   defineRoute(ticketApi.skip, skipTicket),
+  defineRoute(ticketApi.move, moveTicket),
+  defineRoute(ticketApi.markLeft, markTicketLeft),
+  defineRoute(displayApi.getLink, getDisplayLink),
+  defineRoute(displayApi.replaceKey, replaceDisplayKey),
+  defineRoute(displayApi.getBoard, getDisplayBoard),
 ];

@@ -1,8 +1,10 @@
-import type { Insertable, UpdateObject } from 'kysely';
+import { sql, type Insertable, type UpdateObject } from 'kysely';
 import type { Tables } from '../../db/tables';
 import type { ClinicContext } from '../../shared/context';
 import { embedPatientSummary } from '../patients/patient.model';
 import type { TicketTable } from './queue.tables';
+
+export const LAST_POSITION = sql<number>`default`;
 
 function buildTicketQuery({ db, clinic }: ClinicContext) {
   return db
@@ -20,6 +22,10 @@ function buildTicketQuery({ db, clinic }: ClinicContext) {
       'tickets.createdAt',
       'tickets.calledAt',
       'visits.id as visitId',
+      'visits.createdAt as visitStartedAt',
+      'visits.closedAt as visitClosedAt',
+      sql<string | null>`(select to_char(start at time zone ${clinic.timeZone}, 'HH24:MI')
+        from appointments where id = tickets.appointment_id)`.as('bookedTime'),
       embedPatientSummary(eb.ref('tickets.patientId')),
     ])
     .where('tickets.clinicId', '=', clinic.id);
@@ -34,6 +40,15 @@ export function selectBoardTickets(context: ClinicContext) {
 
 export function findTicket(context: ClinicContext, id: string) {
   return buildTicketQuery(context).where('tickets.id', '=', id).executeTakeFirst();
+}
+
+export function findActiveTicket(context: ClinicContext, patientId: string, doctorId: string) {
+  return buildTicketQuery(context)
+    .where('tickets.patientId', '=', patientId)
+    .where('tickets.doctorId', '=', doctorId)
+    .where('tickets.date', '=', context.today)
+    .where('tickets.status', 'in', ['waiting', 'called', 'in_consult'])
+    .executeTakeFirst();
 }
 
 export function lockTicket({ db, clinic }: ClinicContext, id: string) {

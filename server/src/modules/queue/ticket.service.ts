@@ -1,6 +1,5 @@
 import type { ParsedInput } from '@loquat/domain/common/endpoint';
 import type { Ticket, ticketApi } from '@loquat/domain/queue/ticket.api';
-import { sql } from 'kysely';
 import { incrementCounter } from '../../db/counters';
 import type { ClinicContext } from '../../shared/context';
 import { DomainError, requireFound } from '../../shared/errors';
@@ -9,6 +8,7 @@ import { getActiveDoctor } from '../staff/staff.service';
 import {
   findTicket,
   insertTicket,
+  LAST_POSITION,
   lockNextWaitingTicket,
   lockTicket,
   selectBoardTickets,
@@ -50,12 +50,36 @@ export async function callNextTicket(
   await getActiveDoctor(context, doctorId);
   const ticket = await lockNextWaitingTicket(context, doctorId);
   if (!ticket) throw new DomainError('NO_ONE_WAITING');
-  await updateTicketRow(context, ticket.id, { status: 'called', calledAt: context.now });
-  return getTicket(context, ticket.id);
+  return callTicket(context, ticket);
 }
 
-export async function skipTicket(context: ClinicContext, { id }: { id: string }): Promise<Ticket> {
+async function updateQueuedTicket(
+  context: ClinicContext,
+  id: string,
+  changes: Parameters<typeof updateTicketRow>[2],
+): Promise<Ticket> {
   await lockQueuedTicket(context, id);
-  await updateTicketRow(context, id, { status: 'waiting', calledAt: null, position: sql`default` });
+  await updateTicketRow(context, id, changes);
   return getTicket(context, id);
+}
+
+export function callTicket(context: ClinicContext, { id }: { id: string }) {
+  return updateQueuedTicket(context, id, { status: 'called', calledAt: context.now });
+}
+
+export function skipTicket(context: ClinicContext, { id }: { id: string }) {
+  const changes = { status: 'waiting', calledAt: null, position: LAST_POSITION } as const;
+  return updateQueuedTicket(context, id, changes);
+}
+
+export function markTicketLeft(context: ClinicContext, { id }: { id: string }) {
+  return updateQueuedTicket(context, id, { status: 'skipped' });
+}
+
+export async function moveTicket(
+  context: ClinicContext,
+  { id, doctorId }: ParsedInput<typeof ticketApi.move>,
+) {
+  await getActiveDoctor(context, doctorId);
+  return updateQueuedTicket(context, id, { doctorId, status: 'waiting', calledAt: null });
 }

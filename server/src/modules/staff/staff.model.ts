@@ -13,7 +13,7 @@ export const STAFF_COLUMNS = [
   'staff.active',
 ] as const;
 
-function buildStaffQuery({ db, clinic }: ClinicContext) {
+export function buildStaffQuery({ db, clinic }: ClinicContext) {
   return db
     .selectFrom('staff')
     .select(STAFF_COLUMNS)

@@ -1,5 +1,5 @@
 import type { ParsedInput } from '@loquat/domain/common/endpoint';
-import { hasRole } from '@loquat/domain/staff/permissions';
+import { hasRole, isActiveDoctor } from '@loquat/domain/staff/permissions';
 import type { Staff, staffApi } from '@loquat/domain/staff/staff.api';
 import type { ClinicContext, UserContext } from '../../shared/context';
 import { createFieldError, DomainError, requireFound } from '../../shared/errors';
@@ -18,8 +18,11 @@ export async function listStaff(context: ClinicContext) {
 
 export async function getActiveDoctor(context: ClinicContext, doctorId: string): Promise<Staff> {
   const staff = requireFound(await findStaff(context, doctorId));
-  if (!staff.active || !hasRole(staff, 'doctor')) {
-    throw createFieldError('doctorId', 'This person is not an active doctor.');
+  if (!isActiveDoctor(staff)) {
+    throw createFieldError('doctorId', {
+      en: 'This person is not an active doctor.',
+      zh: '该员工不是在职医生。',
+    });
   }
   return staff;
 }

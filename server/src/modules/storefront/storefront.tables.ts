@@ -10,5 +10,11 @@ export interface StorefrontServiceTable extends ClinicRow {
 }
 
 export interface StorefrontTables {
+  storefronts: {
+    clinicId: string;
+    introduction: Generated<string>;
+    phone: string | null;
+    published: Generated<boolean>;
+  };
   storefrontServices: StorefrontServiceTable;
 }

@@ -6,22 +6,43 @@ import type { ClinicContext } from '../../shared/context';
 import { embedPatientSummary } from '../patients/patient.model';
 import type { VisitTable } from './visit.tables';
 
-function buildVisitQuery({ db, clinic }: ClinicContext) {
+/** Selects no part of the medical record, so every role may read the result. */
+export function buildVisitHeaderQuery({ db, clinic }: ClinicContext) {
   return db
     .selectFrom('visits')
     .innerJoin('tickets', 'tickets.id', 'visits.ticketId')
     .innerJoin('staff', 'staff.id', 'visits.doctorId')
-    .selectAll('visits')
     .select((eb) => [
+      'visits.id',
+      'visits.clinicId',
+      'visits.patientId',
+      'visits.doctorId',
+      'visits.ticketId',
+      'visits.status',
+      'visits.createdAt',
+      'visits.closedAt',
+      'tickets.date',
       'tickets.number as ticketNumber',
       'staff.name as doctorName',
       embedPatientSummary(eb.ref('visits.patientId')),
     ])
-    .where('visits.clinicId', '=', clinic.id);
+    .where('visits.clinicId', '=', clinic.id)
+    .orderBy('visits.createdAt', 'desc')
+    .orderBy('visits.id');
+}
+
+function buildVisitQuery(context: ClinicContext) {
+  return buildVisitHeaderQuery(context).select([
+    'complaint',
+    'diagnosis',
+    'notes',
+    'fields',
+    'vitals',
+  ]);
 }
 
 export function selectVisits(context: ClinicContext, input: ParsedInput<typeof visitApi.list>) {
-  let query = buildVisitQuery(context).orderBy('visits.createdAt', 'desc').orderBy('visits.id');
+  let query = buildVisitQuery(context);
   if (input.patientId) query = query.where('visits.patientId', '=', input.patientId);
   return fetchPage(query, input);
 }
@@ -35,6 +56,21 @@ export function lockVisit(context: ClinicContext, id: string) {
     .where('visits.id', '=', id)
     .forNoKeyUpdate('visits')
     .executeTakeFirst();
+}
+
+/** Counts the patient's visits up to and including this one. */
+export async function countVisitsUpTo(
+  { db, clinic }: ClinicContext,
+  { patientId, createdAt }: { patientId: string; createdAt: string },
+): Promise<number> {
+  const { visitCount } = await db
+    .selectFrom('visits')
+    .select((eb) => eb.fn.countAll<number>().as('visitCount'))
+    .where('clinicId', '=', clinic.id)
+    .where('patientId', '=', patientId)
+    .where('createdAt', '<=', createdAt)
+    .executeTakeFirstOrThrow();
+  return visitCount;
 }
 
 export function insertVisit(

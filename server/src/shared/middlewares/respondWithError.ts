@@ -1,10 +1,10 @@
 import { ERRORS } from '@loquat/domain/errors';
-import type { ErrorRequestHandler } from 'express';
+import type { ErrorRequestHandler, Response } from 'express';
 import type { Logger } from 'pino';
 import { translateDatabaseError } from '../../db/databaseErrors';
 import { createFieldError, DomainError } from '../errors';
 
-export function toDomainError(error: unknown): DomainError {
+function toDomainError(error: unknown): DomainError {
   if (error instanceof DomainError) return error as DomainError;
   if (!(error instanceof Error)) return new DomainError('INTERNAL_ERROR');
 
@@ -12,24 +12,32 @@ export function toDomainError(error: unknown): DomainError {
   const status = 'status' in error ? Number(error.status) : 500;
   if (status === 413) return new DomainError('PAYLOAD_TOO_LARGE');
   if (status === 404) return new DomainError('NOT_FOUND');
-  if (status < 500) return createFieldError('', 'The request URL or body is malformed.');
+  if (status < 500) {
+    return createFieldError('', { en: 'The URL or body is malformed.', zh: '请求格式有误。' });
+  }
 
   return translateDatabaseError(error) ?? new DomainError('INTERNAL_ERROR');
+}
+
+/** Sets the status and headers for `error`, and logs it if it is the server's fault. */
+export function prepareErrorResponse(error: unknown, response: Response, logger: Logger) {
+  const domainError = toDomainError(error);
+  const { status } = ERRORS[domainError.code];
+  if (status >= 500) {
+    logger.error({ error, requestId: response.getHeader('X-Request-Id') }, 'Request failed');
+  }
+  if (domainError.code === 'RATE_LIMITED') {
+    const { retryAfterSeconds } = domainError.details as { retryAfterSeconds: number };
+    response.setHeader('Retry-After', retryAfterSeconds);
+  }
+  response.status(status);
+  return domainError;
 }
 
 export function respondWithError(logger: Logger): ErrorRequestHandler {
   return (error: unknown, _request, response, next) => {
     if (response.headersSent) return next(error);
-
-    const { code, message, details } = toDomainError(error);
-    const { status } = ERRORS[code];
-    if (status >= 500) {
-      logger.error({ error, requestId: response.getHeader('X-Request-Id') }, 'Request failed');
-    }
-    if (code === 'RATE_LIMITED') {
-      const { retryAfterSeconds } = details as { retryAfterSeconds: number };
-      response.setHeader('Retry-After', retryAfterSeconds);
-    }
-    response.status(status).json({ success: false, code, message, details });
+    const { code, message, details } = prepareErrorResponse(error, response, logger);
+    response.json({ success: false, code, message, details });
   };
 }

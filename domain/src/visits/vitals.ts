@@ -1,0 +1,34 @@
+import { z } from 'zod';
+import { nullableField, positiveDecimalField } from '../common/fields';
+import type { Language } from '../common/language';
+
+export const VITALS = {
+  systolic: { unit: 'mmHg', label: { en: 'Systolic', zh: '收缩压' } },
+  diastolic: { unit: 'mmHg', label: { en: 'Diastolic', zh: '舒张压' } },
+  pulse: { unit: '/min', label: { en: 'Pulse', zh: '脉搏' } },
+  temperature: { unit: '°C', label: { en: 'Temperature', zh: '体温' } },
+  weight: { unit: 'kg', label: { en: 'Weight', zh: '体重' } },
+  bloodSugar: { unit: 'mmol/L', label: { en: 'Blood sugar', zh: '血糖' } },
+};
+export type VitalName = keyof typeof VITALS;
+export const VITAL_NAMES = Object.keys(VITALS) as [VitalName, ...VitalName[]];
+
+function vitalField(maxDecimalPlaces: number, maximum: number) {
+  return nullableField(positiveDecimalField(maxDecimalPlaces, maximum)).optional();
+}
+
+export const vitalsInput = z.object({
+  systolic: vitalField(0, 350),
+  diastolic: vitalField(0, 250),
+  pulse: vitalField(0, 300),
+  temperature: vitalField(2, 45),
+  weight: vitalField(2, 500),
+  bloodSugar: vitalField(2, 60),
+});
+export type Vitals = z.output<typeof vitalsInput>;
+
+export function formatVitals(vitals: Vitals, language: Language): string {
+  return VITAL_NAMES.filter((name) => vitals[name])
+    .map((name) => `${VITALS[name].label[language]} ${vitals[name]} ${VITALS[name].unit}`)
+    .join(' · ');
+}

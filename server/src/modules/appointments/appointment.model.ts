@@ -1,0 +1,112 @@
+import { toInstantRange } from '@loquat/domain/clinic/clinicDay';
+import type { PageInput } from '@loquat/domain/common/endpoint';
+import type { Period } from '@loquat/domain/common/period';
+import { sql, type Insertable, type Updateable } from 'kysely';
+import { fetchPage } from '../../db/queries';
+import type { ClinicContext, DatabaseContext } from '../../shared/context';
+import { embedPatientSummary } from '../patients/patient.model';
+import type { AppointmentTable } from './appointment.tables';
+
+function buildAppointmentQuery({ db, clinic }: ClinicContext) {
+  const localStart = sql`(start at time zone ${clinic.timeZone})`;
+  return db
+    .selectFrom('appointments')
+    .innerJoin('staff', 'staff.id', 'appointments.doctorId')
+    .select(['appointments.id', 'appointments.clinicId', 'patientId', 'doctorId', 'start', 'end'])
+    .select((eb) => [
+      'source',
+      'reason',
+      'status',
+      sql<string>`${localStart}::date`.as('day'),
+      sql<string>`to_char(${localStart}, 'HH24:MI')`.as('time'),
+      'staff.name as doctorName',
+      embedPatientSummary(eb.ref('appointments.patientId')),
+    ])
+    .where('appointments.clinicId', '=', clinic.id)
+    .orderBy('start')
+    .orderBy('appointments.id');
+}
+
+export function selectAppointments(context: ClinicContext, period: Period) {
+  const { start, end } = toInstantRange(period, context.clinic.timeZone);
+  return buildAppointmentQuery(context)
+    .where('start', '>=', start)
+    .where('start', '<', end)
+    .execute();
+}
+
+export function selectRequests(context: ClinicContext, page: PageInput) {
+  return fetchPage(buildAppointmentQuery(context).where('status', '=', 'requested'), page);
+}
+
+export function findAppointment(context: ClinicContext, id: string) {
+  return buildAppointmentQuery(context).where('appointments.id', '=', id).executeTakeFirst();
+}
+
+export function lockAppointment({ db, clinic }: ClinicContext, id: string) {
+  return db
+    .selectFrom('appointments')
+    .selectAll()
+    .where('clinicId', '=', clinic.id)
+    .where('id', '=', id)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+}
+
+export function findOnlineBooking(
+  { db }: DatabaseContext,
+  filter: { statusToken: string } | { clinicId: string; webhookId: string },
+) {
+  return db
+    .selectFrom('appointments')
+    .select(['id', 'clinicId', 'status', 'statusToken'])
+    .where((eb) => eb.and(filter))
+    .executeTakeFirst();
+}
+
+export function selectSlotHolders(
+  { db, clinic }: ClinicContext,
+  doctorId: string,
+  range: { start: string; end: string },
+) {
+  return db
+    .selectFrom('appointments')
+    .select(['id', 'start', 'end'])
+    .where('clinicId', '=', clinic.id)
+    .where('doctorId', '=', doctorId)
+    .where(
+      sql<boolean>`status in ('confirmed', 'arrived') and holds_slot
+      and tstzrange(start, "end") && tstzrange(${range.start}, ${range.end})`,
+    )
+    .execute();
+}
+
+export function insertAppointment(
+  { db, clinic, now }: ClinicContext,
+  appointment: Omit<Insertable<AppointmentTable>, 'clinicId' | 'createdAt'>,
+) {
+  return db
+    .insertInto('appointments')
+    .values({ ...appointment, clinicId: clinic.id, createdAt: now })
+    .returning(['id', 'status', 'statusToken'])
+    .executeTakeFirstOrThrow();
+}
+
+function buildUpdateQuery({ db, clinic }: ClinicContext, changes: Updateable<AppointmentTable>) {
+  return db.updateTable('appointments').set(changes).where('clinicId', '=', clinic.id);
+}
+
+export async function updateAppointmentRow(
+  context: ClinicContext,
+  id: string,
+  changes: Updateable<AppointmentTable>,
+): Promise<void> {
+  await buildUpdateQuery(context, changes).where('id', '=', id).execute();
+}
+
+export async function markNoShows(context: ClinicContext, latestStart: Date): Promise<void> {
+  await buildUpdateQuery(context, { status: 'no_show' })
+    .where('status', '=', sql.lit('confirmed'))
+    .where('start', '<=', latestStart.toISOString())
+    .execute();
+}

@@ -1,0 +1,35 @@
+import type { Schedule } from '@loquat/domain/appointments/schedule';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import type { ClinicContext } from '../../shared/context';
+import { buildStaffQuery } from '../staff/staff.model';
+
+export function selectStaffWithSchedules(context: ClinicContext) {
+  return buildStaffQuery(context)
+    .select((eb) =>
+      jsonObjectFrom(
+        eb
+          .selectFrom('doctorSchedules')
+          .select(['weeklyHours', 'slotMinutes', 'daysOff', 'isPublic'])
+          .whereRef('doctorId', '=', 'staff.id'),
+      ).as('schedule'),
+    )
+    .execute();
+}
+
+export async function upsertSchedule(
+  { db, clinic }: ClinicContext,
+  doctorId: string,
+  { weeklyHours, slotMinutes, daysOff, isPublic }: Schedule,
+): Promise<void> {
+  const row = {
+    weeklyHours: JSON.stringify(weeklyHours),
+    daysOff: JSON.stringify(daysOff),
+    slotMinutes,
+    isPublic,
+  };
+  await db
+    .insertInto('doctorSchedules')
+    .values({ ...row, doctorId, clinicId: clinic.id })
+    .onConflict((conflict) => conflict.column('doctorId').doUpdateSet(row))
+    .execute();
+}

@@ -1,0 +1,27 @@
+import type { ParsedInput } from '@loquat/domain/common/endpoint';
+import type { historyApi } from '@loquat/domain/history/history.api';
+import { sql } from 'kysely';
+import { fetchPage } from '../../db/queries';
+import type { ClinicContext } from '../../shared/context';
+
+export function selectHistory(
+  { db, clinic }: ClinicContext,
+  { entity, patientId, ...page }: ParsedInput<typeof historyApi.list>,
+) {
+  let query = db
+    .selectFrom('history')
+    .leftJoin('staff as actor', 'actor.id', 'history.actorId')
+    .leftJoin('staff', 'staff.id', 'history.subjectId')
+    .leftJoin('patients', 'patients.id', 'history.subjectId')
+    .select(['history.id', 'entity', 'at', 'before', 'after', 'actor.name as actorName'])
+    .select((eb) => eb.fn.coalesce('patients.name', 'staff.name').as('subjectName'))
+    .where('history.clinicId', '=', clinic.id)
+    .orderBy('history.id', 'desc');
+  if (entity) query = query.where('entity', '=', entity);
+  if (patientId) {
+    // History is append-only, so a merged duplicate's rows keep the duplicate's id.
+    query = query.where(sql<boolean>`subject_id = any(array(
+      select id from patients where id = ${patientId} or merged_into_id = ${patientId}))`);
+  }
+  return fetchPage(query, page);
+}

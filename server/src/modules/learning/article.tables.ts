@@ -1,0 +1,6 @@
+import type { ArticleInput } from '@loquat/domain/learning/article.api';
+import type { ClinicRow, Instant } from '../../db/columns';
+
+export interface ArticleTables {
+  articles: ClinicRow & ArticleInput & { publishedAt: Instant };
+}

@@ -1,0 +1,92 @@
+import { shiftDay } from '@loquat/domain/common/days';
+import type { ParsedInput } from '@loquat/domain/common/endpoint';
+import { normalizeSearchTerm } from '@loquat/domain/common/search';
+import type { itemApi, StockFilter } from '@loquat/domain/pharmacy/item.api';
+import { sql } from 'kysely';
+import { fetchPage, matchesAnyId, toSubstringPattern } from '../../db/queries';
+import type { ClinicContext } from '../../shared/context';
+import { HAS_STOCK } from './batch.model';
+import { buildItemQuery } from './item.model';
+
+function sumStock(condition = sql`true`) {
+  return sql<string>`coalesce(sum(qty_on_hand) filter (where ${condition}), 0)`;
+}
+
+function buildInventoryQuery(context: ClinicContext, filter?: StockFilter) {
+  const { clinic, today } = context;
+  const query = buildItemQuery(context)
+    .crossJoinLateral((eb) =>
+      eb
+        .selectFrom('batches')
+        .select([
+          sumStock().as('qtyOnHand'),
+          sumStock(sql`expiry >= ${today} and not held`).as('usableQty'),
+          sumStock(sql`expiry < ${today}`).as('expiredQty'),
+          sql<string | null>`min(expiry)`.as('nearestExpiry'),
+        ])
+        .whereRef('batches.itemId', '=', 'items.id')
+        .where(HAS_STOCK)
+        .as('stock'),
+    )
+    .selectAll('stock')
+    .where('items.deletedAt', 'is', null);
+
+  switch (filter) {
+    case 'low':
+      return query.whereRef('stock.usableQty', '<=', 'items.reorderLevel');
+    case 'expiring':
+      return query.where('stock.nearestExpiry', '<=', shiftDay(today, clinic.expiryWarnDays));
+    case 'expired':
+      return query.where('stock.nearestExpiry', '<', today);
+    case undefined:
+      return query;
+  }
+}
+
+export function searchInventory(context: ClinicContext, input: ParsedInput<typeof itemApi.list>) {
+  const term = normalizeSearchTerm(input.q ?? '');
+  let query = buildInventoryQuery(context, input.filter).orderBy('searchText').orderBy('id');
+  if (term) query = query.where('searchText', 'like', toSubstringPattern(term));
+  if (input.kind) query = query.where('kind', '=', input.kind);
+  return fetchPage(query, input);
+}
+
+export function selectCatalog(context: ClinicContext) {
+  return buildInventoryQuery(context).orderBy('searchText').orderBy('id').execute();
+}
+
+/** Most depleted first. Each row carries the `totalCount` of low-stock items. */
+export function selectLowStockItems(context: ClinicContext, limit: number) {
+  return buildInventoryQuery(context, 'low')
+    .select((eb) => eb.fn.countAll<number>().over().as('totalCount'))
+    .orderBy(sql`stock.usable_qty / nullif(items.reorder_level, 0) nulls first`)
+    .orderBy('id')
+    .limit(limit)
+    .execute();
+}
+
+export function findItemWithStock(context: ClinicContext, { id }: { id: string }) {
+  return buildInventoryQuery(context).where('id', '=', id).executeTakeFirst();
+}
+
+export async function selectUsableQuantities(context: ClinicContext, itemIds: readonly string[]) {
+  const rows = await buildInventoryQuery(context)
+    .clearSelect()
+    .select(['id', 'usableQty'])
+    .where(matchesAnyId('id', itemIds))
+    .execute();
+  return new Map(rows.map((row) => [row.id, row]));
+}
+
+/** What the pending prescriptions will take, by item id. */
+export async function selectPendingQuantities({ db, clinic }: ClinicContext) {
+  const rows = await db
+    .selectFrom('prescriptions')
+    .innerJoin('prescriptionLines', 'prescriptionId', 'prescriptions.id')
+    .select((eb) => ['itemId', eb.fn.sum<string>('qty').as('qty')])
+    .where('prescriptions.clinicId', '=', clinic.id)
+    .where('status', '=', 'pending')
+    .groupBy('itemId')
+    .execute();
+  return new Map(rows.map((row) => [row.itemId, row.qty]));
+}

@@ -1,0 +1,5 @@
+import type { Instant } from '../../db/columns';
+
+export interface SpreadsheetTables {
+  importedFiles: { clinicId: string; fingerprint: string; importedAt: Instant };
+}

@@ -1,0 +1,33 @@
+export const PUBLIC_TEXTS = {
+  otherLanguage: { en: '中文', zh: 'English' },
+  services: { en: 'Services', zh: '诊疗项目' },
+  hours: { en: "Doctors' hours", zh: '医生出诊时间' },
+  book: { en: 'Book an appointment', zh: '预约挂号' },
+  doctor: { en: 'Doctor', zh: '医生' },
+  day: { en: 'Day', zh: '日期' },
+  time: { en: 'Time', zh: '时间' },
+  name: { en: "Patient's name", zh: '就诊人姓名' },
+  phone: { en: 'Phone', zh: '手机号' },
+  reason: { en: 'Reason for the visit', zh: '就诊原因' },
+  submit: { en: 'Request appointment', zh: '提交预约' },
+  noSlots: {
+    en: 'No free times on this day. Try another.',
+    zh: '当天已无可约时段，请选择其他日期。',
+  },
+  noDoctors: {
+    en: 'Online booking is closed. Please call us.',
+    zh: '暂未开放在线预约，请致电诊所。',
+  },
+  yourBooking: { en: 'Your appointment', zh: '我的预约' },
+  requested: { en: 'Waiting for confirmation', zh: '等待诊所确认' },
+  confirmed: { en: 'Confirmed', zh: '已确认' },
+  arrived: { en: 'Arrived', zh: '已到诊' },
+  cancelled: { en: 'Cancelled', zh: '已取消' },
+  no_show: { en: 'Missed', zh: '未到诊' },
+  keepLink: {
+    en: 'Keep this link to check or cancel your appointment. Do not share it.',
+    zh: '请收藏本页，以便查看或取消预约，勿转发他人。',
+  },
+  cancel: { en: 'Cancel appointment', zh: '取消预约' },
+  notFound: { en: 'This page is not available.', zh: '页面不存在或已关闭。' },
+};
