@@ -1,4 +1,4 @@
-import { buildRequest, htmlOutput } from '@loquat/domain/common/endpoint';
+import { buildRequest, htmlOutput, workbookOutput } from '@loquat/domain/common/endpoint';
 import supertest from 'supertest';
 
 export function createApiCaller(serverUrl, token = undefined) {
@@ -7,6 +7,7 @@ export function createApiCaller(serverUrl, token = undefined) {
     const { url, query, body } = buildRequest(endpoint, input);
     const request = supertest(serverUrl)[endpoint.method](`/api${url}`).set(headers);
     if (token) request.auth(token, { type: 'bearer' });
+    if (endpoint.output === workbookOutput) request.responseType('blob');
     if (Buffer.isBuffer(body?.file)) return request.attach('file', body.file, 'upload');
     return body ? request.send(body) : request.query(query);
   }
@@ -17,6 +18,7 @@ export function createApiCaller(serverUrl, token = undefined) {
     if (!response.ok) {
       throw new Error(`${endpoint.method} ${endpoint.path}: ${response.status} ${response.text}`);
     }
+    if (endpoint.output === workbookOutput) return response.body;
     return endpoint.output === htmlOutput ? response.text : response.body.data;
   }
 

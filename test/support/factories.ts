@@ -1,8 +1,12 @@
+import { appointmentApi } from '@loquat/domain/appointments/appointment.api';
+import { toClinicInstant } from '@loquat/domain/clinic/clinicDay';
+import { followUpApi } from '@loquat/domain/follow-ups/followUp.api';
 import { patientApi } from '@loquat/domain/patients/patient.api';
 import { batchApi } from '@loquat/domain/pharmacy/batch.api';
 import { itemApi } from '@loquat/domain/pharmacy/item.api';
 import { prescriptionApi } from '@loquat/domain/prescriptions/prescription.api';
 import { ticketApi } from '@loquat/domain/queue/ticket.api';
+import { storefrontApi } from '@loquat/domain/storefront/storefront.api';
 import { visitApi } from '@loquat/domain/visits/visit.api';
 
 export function createPatient(clinic, fields = {}) {
@@ -77,4 +81,51 @@ export async function createPrescription(clinic, lines, { patient, doctor, ...fi
 export async function createDispensedPrescription(clinic, lines, options = {}) {
   const { id } = await createPrescription(clinic, lines, options);
   return clinic.pharmacist.call(prescriptionApi.dispense, { id });
+}
+
+export function buildDraft(texts) {
+  return { texts, vitals: {}, prescriptions: [], charges: [], completedFollowUpIds: [] };
+}
+
+export function createService(clinic, fields = {}) {
+  return clinic.admin.call(storefrontApi.createService, {
+    title: 'Consultation',
+    price: 30,
+    published: true,
+    ...fields,
+  });
+}
+
+export async function createFollowUp(clinic, { patient, ...fields } = {}) {
+  const { id: patientId } = patient ?? (await createPatient(clinic));
+  return clinic.desk.call(followUpApi.create, {
+    patientId,
+    due: clinic.getDay(),
+    note: 'Check on the cough',
+    ...fields,
+  });
+}
+
+/** A 30-minute slot with the clinic's doctor. */
+export function buildSlot(clinic, { dayOffset = 1, time = '09:00' } = {}) {
+  const start = toClinicInstant(clinic.getDay(dayOffset), time, clinic.timeZone);
+  const end = new Date(start.getTime() + 30 * 60_000);
+  return { doctorId: clinic.doctor.id, start: start.toISOString(), end: end.toISOString() };
+}
+
+export async function createAppointment(clinic, { patient, ...slotOptions } = {}) {
+  const { id: patientId } = patient ?? (await createPatient(clinic));
+  return clinic.desk.call(appointmentApi.create, { patientId, ...buildSlot(clinic, slotOptions) });
+}
+
+/** Gives the patient a pending prescription, a waiting ticket, a booking and a follow-up. */
+export async function createOpenWork(clinic, patient) {
+  return {
+    prescription: await createPrescription(clinic, [buildLine(await createItem(clinic), 1)], {
+      patient,
+    }),
+    ticket: await createTicket(clinic, { patient }),
+    appointment: await createAppointment(clinic, { patient }),
+    followUp: await createFollowUp(clinic, { patient }),
+  };
 }

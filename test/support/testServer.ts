@@ -35,6 +35,8 @@ export async function startTestServer(databaseUrl, { variables = {}, ...override
       DATABASE_URL: databaseUrl,
       HOST: '127.0.0.1',
       PORT: 0,
+      // Lets a test set X-Forwarded-For, so that it has per-address limits of its own.
+      TRUST_PROXY: 1,
       RATE_LIMIT_PER_MINUTE: 1_000_000,
       ...variables,
     }),

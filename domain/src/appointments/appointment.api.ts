@@ -54,18 +54,16 @@ const doctorScheduleSchema = z.object({
 });
 export type DoctorSchedule = z.infer<typeof doctorScheduleSchema>;
 
-const slotInput = z
-  .object({ doctorId: idField, start: instantField, end: instantField })
-  .refine(
-    ({ start, end }) => start < end && Date.parse(end) - Date.parse(start) <= MAX_DURATION_MS,
-    withMessage(
-      {
-        en: 'Must be after the start, by 8 hours at most.',
-        zh: '须晚于开始时间，且不超过 8 小时。',
-      },
-      ['end'],
-    ),
-  );
+const slotInput = z.object({ doctorId: idField, start: instantField, end: instantField }).refine(
+  ({ start, end }) => start < end && Date.parse(end) - Date.parse(start) <= MAX_DURATION_MS,
+  withMessage(
+    {
+      en: 'Must be after the start, by 8 hours at most.',
+      zh: '须晚于开始时间，且不超过 8 小时。',
+    },
+    ['end'],
+  ),
+);
 
 export const appointmentApi = defineEndpoints({
   list: {

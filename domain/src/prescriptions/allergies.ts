@@ -22,6 +22,8 @@ function normalizeName(text: string): string {
 }
 
 function isSpecificTerm(term: string): boolean {
+  // A family's own pattern decides for its terms: as a substring, "sulfa" would match "sulfate".
+  if (DRUG_FAMILIES.some((family) => family.test(term))) return false;
   const minLength = /\p{Script=Han}/u.test(term) ? 2 : 4;
   // 碘 (iodine) is the one common single-character allergen.
   return term === '碘' || (term.length >= minLength && !GENERIC_TERM.test(term));
