@@ -27,8 +27,8 @@ export const commonErrors = {
   IDEMPOTENCY_KEY_REUSED: {
     status: 422,
     text: {
-      en: 'This Idempotency-Key was already used for a different request.',
-      zh: '该 Idempotency-Key 已用于其他请求。',
+      en: 'An earlier attempt was already saved, with different content. Check what was saved.',
+      zh: '此前的提交已经保存，且内容与本次不同，请先核对已保存的记录。',
     },
   },
   RATE_LIMITED: {

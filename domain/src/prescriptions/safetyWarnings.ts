@@ -23,9 +23,9 @@ interface CheckedLine {
   dose: string;
 }
 
-function createWarning(
+export function createWarning(
   kind: SafetyWarning['kind'],
-  item: CheckedItem,
+  item: Pick<Item, 'id' | 'name'>,
   detail: string,
   keyParts = [item.id],
 ): SafetyWarning {

@@ -51,8 +51,9 @@ const patientRowSchema = checkedRowSchema.extend({
 export type PatientRow = z.infer<typeof patientRowSchema>;
 
 const fileInput = z.object({ file: z.instanceof(Uint8Array) });
-const rowsInput = z.object({ rows: z.array(sourceRowSchema).min(1).max(MAX_ROW_COUNT) });
-const confirmInput = rowsInput.extend({ fingerprint: textField(64).optional() });
+const rowsField = z.array(sourceRowSchema).max(MAX_ROW_COUNT);
+const rowsInput = z.object({ rows: rowsField });
+const confirmInput = z.object({ rows: rowsField.min(1), fingerprint: textField(64).optional() });
 
 function previewOutput<Row extends z.ZodType>(row: Row) {
   return z.object({

@@ -1,0 +1,1 @@
+export { ClinicShell as default } from '@/features/shell/components/ClinicShell';

@@ -1,0 +1,1 @@
+export { DispenseQueueScreen as default } from '@/features/prescriptions/screens/DispenseQueueScreen';

@@ -1,0 +1,1 @@
+export { PatientImportScreen as default } from '@/features/spreadsheets/screens/PatientImportScreen';

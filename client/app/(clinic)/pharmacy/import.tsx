@@ -1,0 +1,1 @@
+export { StockImportScreen as default } from '@/features/spreadsheets/screens/StockImportScreen';

@@ -1,0 +1,1 @@
+export { ReissueScreen as default } from '@/features/prescriptions/screens/ReissueScreen';

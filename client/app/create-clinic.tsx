@@ -1,0 +1,1 @@
+export { CreateClinicScreen as default } from '@/features/clinic/screens/CreateClinicScreen';

@@ -1,0 +1,38 @@
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import type { ColorName } from '@/constants/colors';
+import { FONT } from '@/constants/scales';
+import { useColors } from '@/shared/theme';
+
+interface AppTextProps extends TextProps {
+  variant?: keyof typeof styles;
+  color?: ColorName;
+  align?: 'center' | 'right';
+}
+
+export function AppText({ variant = 'body', color, align, style, ...props }: AppTextProps) {
+  const colors = useColors();
+  const defaultColor = variant === 'caption' || variant === 'label' ? 'secondary' : 'text';
+  return (
+    <Text
+      {...props}
+      style={[styles[variant], { color: colors[color ?? defaultColor], textAlign: align }, style]}
+    />
+  );
+}
+
+function defineType(fontFamily: string, fontSize: number, lineHeight: number) {
+  return { fontFamily, fontSize, lineHeight, flexShrink: 1 };
+}
+
+const styles = StyleSheet.create({
+  display: defineType(FONT.bold, 56, 64),
+  title: defineType(FONT.bold, 24, 32),
+  heading: defineType(FONT.bold, 20, 28),
+  section: defineType(FONT.semibold, 16, 24),
+  reading: defineType(FONT.regular, 18, 30),
+  strong: defineType(FONT.semibold, 14, 20),
+  body: defineType(FONT.regular, 14, 20),
+  caption: defineType(FONT.regular, 13, 18),
+  badge: defineType(FONT.semibold, 12, 16),
+  label: { ...defineType(FONT.semibold, 12, 16), letterSpacing: 0.6, textTransform: 'uppercase' },
+});

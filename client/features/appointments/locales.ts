@@ -1,0 +1,46 @@
+import { defineStrings } from '@/shared/i18n/i18n';
+
+export const SCHEDULE_STRINGS = {
+  weeklyHours: { en: 'Weekly hours', zh: '每周出诊时间' },
+  slotMinutes: { en: 'Slot length in minutes', zh: '每号时长（分钟）' },
+  daysOff: { en: 'Days off', zh: '停诊日' },
+  isPublic: { en: 'Hours are public', zh: '公开出诊时间' },
+};
+
+export const useAppointmentStrings = defineStrings('appointments', {
+  ...SCHEDULE_STRINGS,
+  title: { en: 'Appointments', zh: '预约' },
+  new: { en: 'New', zh: '新建' },
+  newAppointment: { en: 'New appointment', zh: '新建预约' },
+  day: { en: 'Day', zh: '日' },
+  week: { en: 'Week', zh: '周' },
+  date: { en: 'Date', zh: '日期' },
+  slot: { en: 'Time', zh: '时间' },
+  earlier: { en: 'Earlier', zh: '向前' },
+  later: { en: 'Later', zh: '向后' },
+  requests: { en: 'Requests', zh: '待确认' },
+  noRequests: { en: 'Online requests appear here.', zh: '线上预约申请会显示在这里。' },
+  requested: { en: 'Requested', zh: '待确认' },
+  confirmed: { en: 'Confirmed', zh: '已确认' },
+  arrived: { en: 'Arrived', zh: '已到诊' },
+  cancelled: { en: 'Cancelled', zh: '已取消' },
+  no_show: { en: 'No-show', zh: '未到诊' },
+  channel: { en: 'from the channel', zh: '来自消息平台' },
+  storefront: { en: 'from the storefront', zh: '来自线上诊所' },
+  confirm: { en: 'Confirm', zh: '确认' },
+  markArrived: { en: 'Mark arrived', zh: '到诊' },
+  reschedule: { en: 'Reschedule', zh: '改期' },
+  cancel: { en: 'Cancel appointment', zh: '取消预约' },
+  otherDayWarning: {
+    en: '{{name}} is booked for {{day}}. Queue them today and free that slot?',
+    zh: '{{name}}预约的是 {{day}}。今天就排队，并释放原时段？',
+  },
+  queued: { en: '{{name}} has ticket {{number}}.', zh: '{{name}}的排队号是 {{number}}。' },
+  book: { en: 'Book', zh: '预约' },
+  showAllTimes: { en: "Also show times outside the doctor's hours", zh: '同时显示非出诊时段' },
+  noSlots: { en: 'No free time in their hours on this day.', zh: '当天出诊时间内已无可约时段。' },
+  shiftStart: { en: '{{day}} start', zh: '{{day}}开始' },
+  shiftEnd: { en: '{{day}} end', zh: '{{day}}结束' },
+  addShift: { en: 'Add hours on {{day}}', zh: '添加{{day}}时段' },
+  off: { en: 'Off', zh: '休息' },
+});

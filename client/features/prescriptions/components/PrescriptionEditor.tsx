@@ -1,0 +1,104 @@
+import type { CatalogItem } from '@loquat/domain/pharmacy/item.api';
+import { useCallback, useRef } from 'react';
+import { StyleSheet, View, type ScrollView, type TextInput } from 'react-native';
+import {
+  AppText,
+  Card,
+  Column,
+  EmptyHint,
+  QueryView,
+  ScrollArea,
+  useMeasuredWidth,
+} from '@/components/ui';
+import { SPACE } from '@/constants/scales';
+import { ItemSearch } from '@/features/pharmacy/components/ItemSearch';
+import { useFormat } from '@/shared/i18n/useFormat';
+import { useLayout } from '@/shared/theme';
+import { getPrescriptionType } from '../draftEdits';
+import { useLineStatusFormat } from '../hooks/useLineStatusFormat';
+import type { PrescriptionEditorState } from '../hooks/usePrescriptionEditor';
+import { usePrescriptionStrings } from '../locales';
+import { HerbalFooter } from './HerbalFooter';
+import { HerbTile, WesternLine } from './PrescriptionLines';
+import { PrescriptionToolbar } from './PrescriptionToolbar';
+
+const MIN_HERB_TILE_WIDTH = 160;
+
+interface PrescriptionEditorProps {
+  editor: PrescriptionEditorState;
+  /** Edits one prescription, and offers only items of its type. */
+  isSingle?: boolean;
+}
+
+export function PrescriptionEditor({ editor, isSingle }: PrescriptionEditorProps) {
+  const t = usePrescriptionStrings();
+  const { formatMoney } = useFormat();
+  const { isWide } = useLayout();
+  const formatLineStatus = useLineStatusFormat(editor.showsProblems);
+  const [width, measureWidth] = useMeasuredWidth(MIN_HERB_TILE_WIDTH * 3);
+  const searchRef = useRef<TextInput>(null);
+  const scrollRef = useRef<ScrollView>(null);
+  const focusSearch = useCallback(() => searchRef.current?.focus(), []);
+
+  const { active } = editor;
+  const isHerbal = active?.draft.type === 'herbal';
+  const Line = isHerbal ? HerbTile : WesternLine;
+  const columnCount = isHerbal ? Math.max(1, Math.floor(width / MIN_HERB_TILE_WIDTH)) : 1;
+  const isOfActiveType = (item: CatalogItem) => getPrescriptionType(item) === active?.draft.type;
+
+  const body = (
+    <QueryView query={editor.catalog}>
+      {({ items }) => (
+        <>
+          <View onLayout={measureWidth} style={styles.grid}>
+            {active?.lines.map((review) => (
+              <View key={review.line.key} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
+                <Line
+                  line={review.line}
+                  {...formatLineStatus(review)}
+                  autoFocus={review.line.key === editor.newLineKey}
+                  onEdit={editor.editLine}
+                  onSubmit={focusSearch}
+                />
+              </View>
+            ))}
+          </View>
+          <ItemSearch
+            ref={searchRef}
+            items={isSingle ? items.filter(isOfActiveType) : items}
+            isPreferred={isOfActiveType}
+            hint={isWide ? t('keyboardHint') : undefined}
+            onSelect={editor.addItem}
+            onResultsLayout={() => scrollRef.current?.scrollToEnd({ animated: false })}
+          />
+          {!active && <EmptyHint icon="edit-3" text={t('noPrescription')} />}
+        </>
+      )}
+    </QueryView>
+  );
+
+  const scrollsInside = isWide || isSingle;
+  return (
+    <Card flex={scrollsInside ? 1 : undefined} role="region" aria-label={t('prescriptions')}>
+      {!isSingle && <PrescriptionToolbar editor={editor} />}
+      {scrollsInside ? (
+        <ScrollArea ref={scrollRef} gap="xs">
+          {body}
+        </ScrollArea>
+      ) : (
+        <Column gap="xs">{body}</Column>
+      )}
+      {isHerbal && <HerbalFooter draft={active.draft} onChange={editor.saveDraft} />}
+      {active && (
+        <AppText variant="section" align="right">
+          {formatMoney(active.total)}
+        </AppText>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACE.xs },
+  cell: { paddingHorizontal: SPACE.xs, paddingBottom: SPACE.sm },
+});

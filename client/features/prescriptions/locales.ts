@@ -1,0 +1,158 @@
+import { defineStrings } from '@/shared/i18n/i18n';
+
+export const PRESCRIPTION_FIELD_STRINGS = {
+  western: { en: 'Western', zh: '西药' },
+  herbal: { en: 'Herbal', zh: '中药' },
+  packets: { en: 'Packets', zh: '剂数' },
+  usage: { en: 'Usage', zh: '用法' },
+  pending: { en: 'Waiting', zh: '待发药' },
+  dispensed: { en: 'Dispensed', zh: '已发药' },
+  cancelled: { en: 'Cancelled', zh: '已作废' },
+  sentBack: { en: 'Sent back', zh: '已退回' },
+};
+
+export const COMMON_USAGES = {
+  western: {
+    en: [
+      'By mouth',
+      'After meals',
+      'Before meals',
+      'At bedtime',
+      'When needed',
+      'On the skin',
+      'Inhaled',
+      'By injection',
+    ],
+    zh: ['口服', '饭后口服', '饭前口服', '睡前口服', '必要时服用', '外用', '吸入', '注射'],
+  },
+  herbal: {
+    en: [
+      'Decoct; one a day, morning and evening',
+      'Decoct; one a day, in three parts',
+      'Steep and drink as tea',
+      'Decoct and use as a wash',
+    ],
+    zh: [
+      '水煎服，每日一剂，早晚分服',
+      '水煎服，每日一剂，分三次服',
+      '开水冲泡，代茶饮',
+      '水煎外洗',
+    ],
+  },
+  decoction: {
+    en: [
+      'Decoct first',
+      'Add last',
+      'Wrap in cloth',
+      'Decoct apart',
+      'Stir in',
+      'Melt in',
+      'Crush first',
+    ],
+    zh: ['先煎', '后下', '包煎', '另煎', '冲服', '烊化', '打碎'],
+  },
+};
+
+export const usePrescriptionStrings = defineStrings('prescriptions', {
+  ...PRESCRIPTION_FIELD_STRINGS,
+  prescriptions: { en: 'Prescriptions', zh: '处方' },
+  addPrescription: { en: 'Prescription', zh: '处方' },
+  removePrescription: { en: 'Remove this prescription', zh: '删除此处方' },
+  noPrescription: {
+    en: 'Search an item to start a prescription, or finish without one.',
+    zh: '搜索药品即可开方，也可不开方直接结束。',
+  },
+  keyboardHint: { en: 'Enter picks · type the dose · Enter', zh: '回车选药 · 输入剂量 · 回车' },
+  dose: { en: 'Dose', zh: '单次剂量' },
+  doseOf: { en: 'Dose of {{name}}', zh: '{{name}}的剂量' },
+  timesPerDay: { en: 'Times a day', zh: '每日次数' },
+  days: { en: 'Days', zh: '天数' },
+  noDecoctionNote: { en: 'No decoction note', zh: '无特殊煎法' },
+  remove: { en: 'Remove', zh: '移除' },
+  inStock: { en: '{{quantity}} in stock', zh: '库存 {{quantity}}' },
+  promised: { en: '{{quantity}} awaits dispensing', zh: '另有 {{quantity}} 待发' },
+  duplicate: { en: 'Appears twice', zh: '重复用药' },
+  shortBy: { en: 'Short by {{quantity}}', zh: '库存缺 {{quantity}}' },
+  itemGone: {
+    en: 'Deleted or changed in the inventory. Remove this line.',
+    zh: '该品项已删除或已更改单位，请移除此行。',
+  },
+  fixLine: { en: 'Check the line for {{name}}.', zh: '请检查“{{name}}”这一行。' },
+  formulas: { en: 'Formulas', zh: '协定方' },
+  formulaName: { en: 'Save this prescription as', zh: '将当前处方保存为' },
+  noFormulas: {
+    en: 'Save a prescription here to use it again.',
+    zh: '把常用处方保存在这里，下次直接调用。',
+  },
+  apply: { en: 'Apply', zh: '调用' },
+  packetCount: { en: '{{count}} packets', enOne: '1 packet', zh: '{{count}} 剂' },
+  itemCount: { en: '{{count}} items', enOne: '1 item', zh: '{{count}} 种' },
+  andMore: { en: 'and {{count}} more', zh: '及另外 {{count}} 种' },
+  checkWarnings: { en: 'Check these warnings', zh: '请核对以下提醒' },
+  confirmWarnings: { en: 'Prescribe anyway', zh: '确认开方' },
+  confirmHint: {
+    en: 'Your confirmation is stored and shown to the pharmacist.',
+    zh: '您的确认将被记录，药师可见。',
+  },
+  confirmedByDoctor: { en: 'Confirmed by the doctor', zh: '医生已确认' },
+  notConfirmed: { en: 'Not confirmed by the doctor', zh: '医生未确认' },
+  dispense: { en: 'Dispense', zh: '发药' },
+  dispenseCounts: {
+    en: '{{waiting}} waiting · {{dispensed}} dispensed today',
+    zh: '{{waiting}} 张待发 · 今日已发 {{dispensed}} 张',
+  },
+  ready: { en: 'Ready', zh: '可发药' },
+  short: { en: 'Short', zh: '缺货' },
+  next: { en: 'Next', zh: '下一张' },
+  emptyQueue: {
+    en: 'Prescriptions appear here when a doctor finishes a visit.',
+    zh: '医生结束就诊后，处方会显示在这里。',
+  },
+  chooseOne: {
+    en: 'Choose a prescription to see its pick list.',
+    zh: '选择一张处方查看取药清单。',
+  },
+  item: { en: 'Item', zh: '药品' },
+  takeFrom: { en: 'Take from', zh: '应取批次' },
+  takenFrom: { en: 'Taken from', zh: '已发批次' },
+  quantity: { en: 'Quantity', zh: '数量' },
+  amount: { en: 'Amount', zh: '金额' },
+  pick: { en: '{{quantity}} from {{batchNo}}', zh: '批号 {{batchNo}} 取 {{quantity}}' },
+  expiredOnShelf: {
+    en: '{{name}} batch {{batchNo}} has expired and is still on the shelf. Leave it.',
+    zh: '{{name}}（批号 {{batchNo}}）已过期但仍在架上，请勿发出。',
+  },
+  heldOnShelf: {
+    en: '{{name}} batch {{batchNo}} is on hold. Leave it.',
+    zh: '{{name}}（批号 {{batchNo}}）已暂停使用，请勿发出。',
+  },
+  expiresInCourse: {
+    en: '{{name}} batch {{batchNo}} expires before the course ends.',
+    zh: '{{name}}（批号 {{batchNo}}）将在疗程结束前过期。',
+  },
+  stale: {
+    en: 'This prescription is {{count}} days old. Check with the doctor.',
+    zh: '该处方已开具 {{count}} 天，请与医生确认。',
+  },
+  visitTotal: { en: 'Visit total', zh: '本次合计' },
+  totalParts: {
+    en: 'Medicines {{medicines}} · services {{services}}',
+    zh: '药费 {{medicines}} · 诊疗费 {{services}}',
+  },
+  sendBack: { en: 'Send back', zh: '退回医生' },
+  cancelPrescription: { en: 'Cancel prescription', zh: '作废处方' },
+  printBill: { en: 'Print the bill', zh: '打印费用清单' },
+  undo: { en: 'Undo dispense', zh: '撤销发药' },
+  stillHere: { en: 'The medicine is still in the pharmacy', zh: '药品仍在药房' },
+  stillHereHint: {
+    en: 'What has left the clinic may not return to stock.',
+    zh: '已带离诊所的药品不得退回库存。',
+  },
+  courseEnds: { en: 'course ends {{day}}', zh: '疗程至 {{day}}' },
+  itemDeleted: { en: '{{text}} was deleted from the inventory', zh: '{{text}}已从库存中删除' },
+  patientDeleted: { en: 'The patient was deleted', zh: '患者已删除' },
+  sentBackFor: { en: 'Sent back for {{name}}: {{reason}}', zh: '{{name}}的处方被退回：{{reason}}' },
+  reissue: { en: 'Reissue', zh: '重新开方' },
+  dismiss: { en: 'Dismiss', zh: '忽略' },
+  noPrescriptions: { en: 'No prescriptions yet.', zh: '暂无处方。' },
+});

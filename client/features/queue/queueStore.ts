@@ -1,0 +1,4 @@
+import { create } from 'zustand';
+
+/** The doctor whom this device last registered a walk-in for. */
+export const useQueueStore = create<{ lastDoctorId?: string }>(() => ({}));

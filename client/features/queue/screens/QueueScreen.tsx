@@ -1,0 +1,82 @@
+import type { TicketStatus } from '@loquat/domain/queue/ticket.api';
+import { isActiveDoctor } from '@loquat/domain/staff/permissions';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button, Dialog, QueryView, Row, Screen, ScrollArea } from '@/components/ui';
+import { NoDoctorsNotice } from '@/features/staff/components/DoctorChips';
+import { useStaffList } from '@/features/staff/services/staff.service';
+import { VisitTotalList } from '@/features/visits/components/VisitTotalList';
+import { joinDetails } from '@/shared/i18n/useFormat';
+import { useStaffSession } from '@/shared/session/useStaffSession';
+import { DisplayLinkDialog } from '../components/DisplayLinkDialog';
+import { QueueLane } from '../components/QueueLane';
+import { WalkInButton } from '../components/WalkInDialog';
+import { useQueueStrings } from '../locales';
+import { useTickets } from '../services/ticket.service';
+
+export function QueueScreen() {
+  const t = useQueueStrings();
+  const { staff, isAllowed } = useStaffSession();
+  const board = useTickets();
+  const staffList = useStaffList();
+  const [dialog, setDialog] = useState<'display' | 'seen'>();
+  const closeDialog = () => setDialog(undefined);
+
+  const tickets = board.data?.items ?? [];
+  const countTickets = (status: TicketStatus) => ({
+    count: tickets.filter((ticket) => ticket.status === status).length,
+  });
+  // A former doctor keeps a lane while it has tickets, so that they can be moved.
+  const lanes = (staffList.data?.items ?? [])
+    .map((doctor) => ({
+      doctor,
+      tickets: tickets.filter(({ doctorId }) => doctorId === doctor.id),
+    }))
+    .filter((lane) => isActiveDoctor(lane.doctor) || lane.tickets.length > 0)
+    .sort(
+      (left, right) => Number(right.doctor.id === staff.id) - Number(left.doctor.id === staff.id),
+    );
+
+  return (
+    <Screen
+      title={t('title')}
+      subtitle={joinDetails(
+        t('waitingCount', countTickets('waiting')),
+        t('seenCount', countTickets('done')),
+      )}
+      actions={
+        <>
+          <Button variant="bare" label={t('seenToday')} onPress={() => setDialog('seen')} />
+          {isAllowed('editFrontDesk') && (
+            <Button icon="monitor" label={t('display')} onPress={() => setDialog('display')} />
+          )}
+          <WalkInButton />
+        </>
+      }
+    >
+      <ScrollArea>
+        <QueryView<unknown> query={staffList.data ? board : staffList}>
+          {() =>
+            lanes.length === 0 ? (
+              <NoDoctorsNotice />
+            ) : (
+              <Row wrap gap="lg" align="stretch" style={styles.lanes}>
+                {lanes.map((lane) => (
+                  <QueueLane key={lane.doctor.id} {...lane} />
+                ))}
+              </Row>
+            )
+          }
+        </QueryView>
+      </ScrollArea>
+      {dialog === 'display' && <DisplayLinkDialog onClose={closeDialog} />}
+      {dialog === 'seen' && (
+        <Dialog hasList title={t('seenToday')} onClose={closeDialog}>
+          <VisitTotalList />
+        </Dialog>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ lanes: { flexGrow: 1, alignContent: 'stretch' } });

@@ -1,0 +1,30 @@
+import { ITEM_KIND_LABELS } from '@loquat/domain/pharmacy/labels';
+import { defineStrings } from '@/shared/i18n/i18n';
+
+export const useReportStrings = defineStrings('reports', {
+  ...ITEM_KIND_LABELS,
+  service: { en: 'Service', zh: '诊疗项目' },
+  title: { en: 'Reports', zh: '统计报表' },
+  period: { en: 'Period', zh: '统计周期' },
+  today: { en: 'Today', zh: '今天' },
+  thisWeek: { en: 'This week', zh: '本周' },
+  thisMonth: { en: 'This month', zh: '本月' },
+  last30Days: { en: 'Last 30 days', zh: '近 30 天' },
+  thisYear: { en: 'This year', zh: '今年' },
+  against: { en: 'Against {{period}}', zh: '对比 {{period}}' },
+  comparisonStart: { en: 'First day of the comparison', zh: '对比周期的开始日期' },
+  versus: { en: 'vs {{value}}', zh: '对比期 {{value}}' },
+  visits: { en: 'Visits', zh: '就诊人次' },
+  newPatients: { en: 'New patients', zh: '新患者' },
+  revenue: { en: 'Revenue', zh: '营业额' },
+  averageSpend: { en: 'Average spend', zh: '次均费用' },
+  repeatRate: { en: 'Repeat rate', zh: '复诊率' },
+  byDay: { en: 'By day', zh: '每日趋势' },
+  byDoctor: { en: 'By doctor', zh: '按医生' },
+  byItem: { en: 'By item', zh: '按品项' },
+  topItems: { en: 'Top items by revenue', zh: '营业额最高的品项' },
+  item: { en: 'Item', zh: '品项' },
+  quantity: { en: 'Quantity', zh: '数量' },
+  showMore: { en: 'Show more', zh: '显示更多' },
+  empty: { en: 'No visits in this period.', zh: '该时段没有就诊记录。' },
+});

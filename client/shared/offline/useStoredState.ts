@@ -1,0 +1,24 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useCallback, useEffect, useState } from 'react';
+import { SESSION_KEY_PREFIX } from '../session/sessionStore';
+
+/** State that survives a restart and is deleted at sign-out. Undefined while it loads. */
+export function useStoredState<Value>(name: string) {
+  const storageKey = SESSION_KEY_PREFIX + name;
+  const [value, setValue] = useState<Value | null>();
+
+  useEffect(() => {
+    void AsyncStorage.getItem(storageKey).then((json) =>
+      setValue(JSON.parse(json ?? 'null') as Value | null),
+    );
+  }, [storageKey]);
+
+  const storeValue = useCallback(
+    (nextValue: Value | null) => {
+      setValue(nextValue);
+      void AsyncStorage.setItem(storageKey, JSON.stringify(nextValue));
+    },
+    [storageKey],
+  );
+  return [value, storeValue] as const;
+}
