@@ -7,6 +7,9 @@ import { migrateDatabase } from './db/migrate';
 import type { Dependencies } from './shared/context';
 
 const CLEANUP_INTERVAL_MS = 60 * 60 * 1000;
+/** Node's default of 5 seconds closes a connection just as a tablet's next poll reuses it. */
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+const DRAIN_INTERVAL_MS = 50;
 
 export interface RunningServer {
   port: number;
@@ -18,8 +21,8 @@ export async function startServer(dependencies: Dependencies): Promise<RunningSe
   const { db, getNow, logger, settings } = dependencies;
   await migrateDatabase(db);
 
-  const server = createServer(createApp(dependencies)).listen(settings.PORT, settings.HOST);
-  await once(server, 'listening');
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, createApp(dependencies));
+  await once(server.listen(settings.PORT, settings.HOST), 'listening');
   const { port } = server.address() as AddressInfo;
   logger.info({ port }, 'Server listening');
 
@@ -31,7 +34,10 @@ export async function startServer(dependencies: Dependencies): Promise<RunningSe
 
   async function stop() {
     clearInterval(cleanupTimer);
+    // close() ends only the connections that are idle when it is called.
+    const drainTimer = setInterval(() => server.closeIdleConnections(), DRAIN_INTERVAL_MS);
     await once(server.close(), 'close');
+    clearInterval(drainTimer);
     await db.destroy();
   }
   return { port, stop };

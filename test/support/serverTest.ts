@@ -1,10 +1,7 @@
 import { inject, test as baseTest } from 'vitest';
 import { createApiCaller } from './apiCaller';
 import { createTestClinic } from './testClinic';
-import { startTestServer } from './testServer';
-
-/** Wednesday 2027-01-13, 10:00 in Shanghai. */
-const START_TIME = '2027-01-13T02:00:00Z';
+import { START_TIME, startTestServer } from './testServer';
 
 /** Gives each test its own `server` and `clinic` on the shared test database. */
 export const test = baseTest.extend({

@@ -3,6 +3,9 @@ import { settingsSchema } from '@loquat/server/config/settings';
 import { connectDatabase } from '@loquat/server/db/connection';
 import { createLogger } from '@loquat/server/shared/logging';
 
+/** Wednesday 2027-01-13, 10:00 in Shanghai. */
+export const START_TIME = '2027-01-13T02:00:00Z';
+
 /** Runs at real speed from an adjustable offset. */
 function createTestClock() {
   let offsetMs = 0;

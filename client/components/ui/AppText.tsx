@@ -21,7 +21,16 @@ export function AppText({ variant = 'body', color, align, style, ...props }: App
 }
 
 function defineType(fontFamily: string, fontSize: number, lineHeight: number) {
-  return { fontFamily, fontSize, lineHeight, flexShrink: 1 };
+  // The weight is for Chinese, which falls back to the device's font. Inter's comes with its family.
+  const fontWeight = fontFamily === FONT.regular ? '400' : '600';
+  return {
+    fontFamily,
+    fontSize,
+    lineHeight,
+    fontWeight,
+    fontSynthesis: 'none',
+    flexShrink: 1,
+  } as const;
 }
 
 const styles = StyleSheet.create({

@@ -11,6 +11,7 @@ import { useMeasuredWidth } from './useMeasuredWidth';
 const PLOT_HEIGHT = 170;
 const AXIS_WIDTH = 52;
 const EDGE_SPACING = 12;
+const MAX_BAR_WIDTH = 96;
 const SECTION_COUNT = 4;
 
 /** A maximum that gives every grid line a round number. */
@@ -123,17 +124,18 @@ export function RankingChart({
   return (
     <ChartFrame label={label}>
       {(width) => {
-        const slotWidth = width / bars.length;
-        const barWidth = Math.min(56, slotWidth * 0.6);
-        const spacing = slotWidth - barWidth;
+        const barWidth = Math.min(
+          MAX_BAR_WIDTH,
+          (width - EDGE_SPACING) / bars.length - EDGE_SPACING,
+        );
         return (
           <BarChart
             {...axisProps}
             width={width}
             data={bars}
             barWidth={barWidth}
-            spacing={spacing}
-            initialSpacing={spacing / 2}
+            spacing={EDGE_SPACING}
+            initialSpacing={EDGE_SPACING}
             frontColor={colors.focus}
             barBorderTopLeftRadius={6}
             barBorderTopRightRadius={6}

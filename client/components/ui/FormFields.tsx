@@ -3,7 +3,13 @@ import { Chip, ChipGroup, type Option } from './Chips';
 import { DateField } from './DateField';
 import { Row, type FlexProps } from './Flex';
 import { SelectField, type SelectFieldProps } from './SelectField';
-import { Field, TextField, type FieldProps, type TextFieldProps } from './TextField';
+import {
+  Field,
+  SELECT_ON_FOCUS,
+  TextField,
+  type FieldProps,
+  type TextFieldProps,
+} from './TextField';
 import { SwitchRow, toggleValue, type ToggleProps } from './Toggles';
 
 /** A kit control's props, with its value bound to one field of a form. */
@@ -41,7 +47,7 @@ export function FormText<Values extends FieldValues>({
 }
 
 export function FormNumber<Values extends FieldValues>(props: Bound<Values, TextFieldProps>) {
-  return <FormText inputMode="decimal" selectTextOnFocus {...props} />;
+  return <FormText inputMode="decimal" {...SELECT_ON_FOCUS} {...props} />;
 }
 
 export function FormDate<Values extends FieldValues>({

@@ -27,7 +27,7 @@ export function StatCard({ label, value, icon, tone, onPress, children }: StatCa
         {icon && isWide && <Tile icon={icon} tone={tone} />}
         <Column flex={1}>
           <AppText variant={isWide ? 'title' : 'heading'}>{value ?? '–'}</AppText>
-          <AppText variant="label">{label}</AppText>
+          <AppText variant="caption">{label}</AppText>
         </Column>
       </Row>
       {children}

@@ -1,10 +1,21 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { CONTROL_HEIGHT, CORNER, FONT, SPACE } from '@/constants/scales';
 import { createStyles, useColors } from '@/shared/theme';
 import { AppText } from './AppText';
 import { Column, type FlexProps } from './Flex';
 import { Icon, type IconName } from './Icon';
+
+/**
+ * Makes typing replace a field's value. The web's `selectTextOnFocus` selects after a timeout,
+ * by when a fast typist's digits have already been appended to the old number.
+ */
+export const SELECT_ON_FOCUS = Platform.select<
+  Pick<TextInputProps, 'onFocus' | 'selectTextOnFocus'>
+>({
+  web: { onFocus: (event) => (event.target as unknown as HTMLInputElement).select() },
+  default: { selectTextOnFocus: true },
+});
 
 export interface FieldProps extends Pick<FlexProps, 'flex' | 'basis'> {
   label: string;

@@ -27,8 +27,8 @@ export const COMMON_USAGES = {
   },
   herbal: {
     en: [
-      'Decoct; one a day, morning and evening',
-      'Decoct; one a day, in three parts',
+      'One a day, morning and evening',
+      'One a day, in three parts',
       'Steep and drink as tea',
       'Decoct and use as a wash',
     ],
@@ -136,8 +136,8 @@ export const usePrescriptionStrings = defineStrings('prescriptions', {
   },
   visitTotal: { en: 'Visit total', zh: '本次合计' },
   totalParts: {
-    en: 'Medicines {{medicines}} · services {{services}}',
-    zh: '药费 {{medicines}} · 诊疗费 {{services}}',
+    en: 'Medicines {{medicines}}\nServices {{services}}',
+    zh: '药费 {{medicines}}\n诊疗费 {{services}}',
   },
   sendBack: { en: 'Send back', zh: '退回医生' },
   cancelPrescription: { en: 'Cancel prescription', zh: '作废处方' },

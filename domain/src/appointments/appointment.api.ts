@@ -33,6 +33,11 @@ const appointmentSchema = z.object({
 });
 export type Appointment = z.infer<typeof appointmentSchema>;
 
+/** True while the patient is still expected. */
+export function isAwaited({ status }: Pick<Appointment, 'status'>): boolean {
+  return status === 'requested' || status === 'confirmed';
+}
+
 const slotSchema = z.object({
   start: z.string(),
   end: z.string(),

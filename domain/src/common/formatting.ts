@@ -21,8 +21,18 @@ function groupThousands(digits: string): string {
   return digits.replace(/\d+/, (integerPart) => integerPart.replace(/\B(?=(\d{3})+$)/g, ','));
 }
 
+/** Units are free text, so only the common English ones are inflected. */
+function pluralizeUnit(unit: string): string {
+  if (/^(box|patch)$/.test(unit)) return `${unit}es`;
+  return /^(tablet|capsule|pill|sachet|bottle|tube|piece|pack|bag|vial)$/.test(unit)
+    ? `${unit}s`
+    : unit;
+}
+
 export function formatQuantity(value: DecimalValue, unit = ''): string {
-  return `${groupThousands(new Decimal(value).toFixed())} ${unit}`.trim();
+  const quantity = new Decimal(value);
+  const unitText = quantity.abs().eq(1) ? unit : pluralizeUnit(unit);
+  return `${groupThousands(quantity.toFixed())} ${unitText}`.trim();
 }
 
 /** Shows two decimals, or more for a unit price that has them. */

@@ -1,4 +1,5 @@
 import type { ErrorDefinitions } from '../common/errorDefinition';
+import { formatQuantity } from '../common/formatting';
 
 interface Shortage {
   itemId: string;
@@ -11,7 +12,9 @@ export const pharmacyErrors = {
   INSUFFICIENT_STOCK: {
     status: 409,
     text: ({ shortages }: { shortages: Shortage[] }) => {
-      const en = shortages.map((row) => `${row.name} is short by ${row.shortage} ${row.unit}`);
+      const en = shortages.map(
+        (row) => `${row.name} is short by ${formatQuantity(row.shortage, row.unit)}`,
+      );
       const zh = shortages.map((row) => `${row.name}缺 ${row.shortage} ${row.unit}`);
       return { en: `Insufficient stock: ${en.join('; ')}.`, zh: `库存不足：${zh.join('；')}。` };
     },

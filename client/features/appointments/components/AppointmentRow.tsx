@@ -142,7 +142,13 @@ export const AppointmentRow = memo(function AppointmentRow({
   const isOpen = status !== 'arrived' && status !== 'cancelled';
   return (
     <ListRow
-      leading={!showsDay && <AppText variant="strong">{time}</AppText>}
+      leading={
+        !showsDay && (
+          <AppText variant="strong" style={{ fontVariant: ['tabular-nums'] }}>
+            {time}
+          </AppText>
+        )
+      }
       title={patient.name}
       subtitle={joinDetails(
         showsDay && `${formatDay(day, 'weekday')} ${time}`,

@@ -1,5 +1,10 @@
-import type { Appointment, DoctorSchedule } from '@loquat/domain/appointments/appointment.api';
+import {
+  isAwaited,
+  type Appointment,
+  type DoctorSchedule,
+} from '@loquat/domain/appointments/appointment.api';
 import { getShifts, listSlotTimes, toMinutes, toTime } from '@loquat/domain/appointments/schedule';
+import { useRef } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 import { AppText, Column, Row, useMeasuredWidth } from '@/components/ui';
 import { CORNER, SPACE } from '@/constants/scales';
@@ -11,6 +16,7 @@ import { APPOINTMENT_TONES } from './AppointmentRow';
 import type { SlotChoice } from './SlotPicker';
 
 const MINUTE_HEIGHT = 3;
+const LEAD_MINUTES = 30;
 const AXIS_WIDTH = 48;
 const MIN_COLUMN_WIDTH = 84;
 
@@ -71,6 +77,7 @@ function AppointmentBlock({
 
 export function TimeGrid({ columns, onSelectAppointment, onSelectSlot }: TimeGridProps) {
   const styles = useStyles();
+  const scrollRef = useRef<ScrollView>(null);
   const [viewportWidth, measureWidth] = useMeasuredWidth();
   const layouts = columns.map((column) => ({
     ...column,
@@ -91,6 +98,15 @@ export function TimeGrid({ columns, onSelectAppointment, onSelectSlot }: TimeGri
   );
   const getTop = (minute: number) => (minute - firstHour * 60) * MINUTE_HEIGHT;
 
+  function scrollToFirstAwaited() {
+    const blocks = layouts.flatMap((layout) => layout.blocks);
+    const starts = blocks
+      .filter(({ appointment }) => isAwaited(appointment))
+      .map((block) => block.startMinute);
+    if (starts.length === 0) return;
+    scrollRef.current?.scrollTo({ y: getTop(Math.min(...starts) - LEAD_MINUTES), animated: false });
+  }
+
   return (
     <ScrollView horizontal onLayout={measureWidth}>
       <Column
@@ -105,7 +121,13 @@ export function TimeGrid({ columns, onSelectAppointment, onSelectSlot }: TimeGri
             </Column>
           ))}
         </Row>
-        <ScrollView nestedScrollEnabled tabIndex={0} contentContainerStyle={styles.body}>
+        <ScrollView
+          ref={scrollRef}
+          onContentSizeChange={scrollToFirstAwaited}
+          nestedScrollEnabled
+          tabIndex={0}
+          contentContainerStyle={styles.body}
+        >
           <View>
             {hours.map((hour) => (
               <AppText key={hour} variant="caption" style={styles.hourLabel}>

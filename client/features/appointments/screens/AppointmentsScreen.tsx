@@ -157,6 +157,7 @@ export function AppointmentsScreen() {
             <QueryView query={appointmentQuery}>
               {() => (
                 <TimeGrid
+                  key={`${view}:${period.from}`}
                   columns={columns}
                   onSelectAppointment={setSelectedId}
                   onSelectSlot={canEdit ? setNewSlot : undefined}

@@ -1,3 +1,4 @@
+import { isAwaited } from '@loquat/domain/appointments/appointment.api';
 import { hasRole } from '@loquat/domain/staff/permissions';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
@@ -34,8 +35,7 @@ export function DashboardScreen() {
   const appointmentQuery = useAppointments({ from: today, to: today });
 
   const appointments = appointmentQuery.data?.items.filter(({ status }) => status !== 'cancelled');
-  const isAwaited = ({ status }: { status: string }) =>
-    status === 'requested' || status === 'confirmed';
+
   const awaitedFirst = [...(appointments ?? [])].sort(
     (left, right) => Number(isAwaited(right)) - Number(isAwaited(left)),
   );

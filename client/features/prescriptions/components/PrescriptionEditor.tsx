@@ -6,6 +6,7 @@ import {
   Card,
   Column,
   EmptyHint,
+  FieldRow,
   QueryView,
   ScrollArea,
   useMeasuredWidth,
@@ -18,7 +19,7 @@ import { getPrescriptionType } from '../draftEdits';
 import { useLineStatusFormat } from '../hooks/useLineStatusFormat';
 import type { PrescriptionEditorState } from '../hooks/usePrescriptionEditor';
 import { usePrescriptionStrings } from '../locales';
-import { HerbalFooter } from './HerbalFooter';
+import { HerbalFields } from './HerbalFields';
 import { HerbTile, WesternLine } from './PrescriptionLines';
 import { PrescriptionToolbar } from './PrescriptionToolbar';
 
@@ -88,11 +89,13 @@ export function PrescriptionEditor({ editor, isSingle }: PrescriptionEditorProps
       ) : (
         <Column gap="xs">{body}</Column>
       )}
-      {isHerbal && <HerbalFooter draft={active.draft} onChange={editor.saveDraft} />}
       {active && (
-        <AppText variant="section" align="right">
-          {formatMoney(active.total)}
-        </AppText>
+        <FieldRow align="flex-end" justify="flex-end">
+          {isHerbal && <HerbalFields draft={active.draft} onChange={editor.saveDraft} />}
+          <AppText variant="section" style={styles.total}>
+            {formatMoney(active.total)}
+          </AppText>
+        </FieldRow>
       )}
     </Card>
   );
@@ -100,5 +103,6 @@ export function PrescriptionEditor({ editor, isSingle }: PrescriptionEditorProps
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACE.xs },
+  total: { paddingVertical: SPACE.md },
   cell: { paddingHorizontal: SPACE.xs, paddingBottom: SPACE.sm },
 });

@@ -9,6 +9,7 @@ import {
   Icon,
   IconButton,
   Row,
+  SELECT_ON_FOCUS,
   SuggestionMenu,
   TextField,
 } from '@/components/ui';
@@ -32,7 +33,7 @@ interface LineProps extends LineStatus {
 const NUMBER_INPUT_PROPS = {
   inputMode: 'decimal',
   enterKeyHint: 'next',
-  selectTextOnFocus: true,
+  ...SELECT_ON_FOCUS,
   blurOnSubmit: false,
   maxLength: 10,
 } as const;
@@ -67,7 +68,7 @@ export const HerbTile = memo(function HerbTile({
       aria-label={line.name}
       style={[styles.box, styles.tile, tone && styles[tone]]}
     >
-      <Row gap="xs">
+      <Row gap="xs" style={styles.herbControls}>
         <Column flex={1}>
           <ActionMenu
             actions={actions}
@@ -201,6 +202,8 @@ const useStyles = createStyles((colors) => ({
   warning: { borderColor: colors.warning, backgroundColor: colors.warningFill },
   error: { borderColor: colors.error, boxShadow: `inset 0 0 0 1px ${colors.error}` },
   herbName: { flexDirection: 'row', alignItems: 'center', gap: 2, minHeight: MIN_TOUCH_SIZE },
+  // The status line overlaps the padding that makes the controls large enough to tap.
+  herbControls: { marginBottom: -SPACE.sm, zIndex: 1 },
   pressed: { opacity: 0.5 },
   dose: {
     width: MIN_TOUCH_SIZE,

@@ -1,3 +1,4 @@
+import { sumDecimals } from '@loquat/domain/common/decimal';
 import { formatQuantity } from '@loquat/domain/common/formatting';
 import { formatItemLabel } from '@loquat/domain/pharmacy/itemLabel';
 import type { LineReview } from '@loquat/domain/prescriptions/draftReview';
@@ -34,7 +35,9 @@ export function useLineStatusFormat(showsProblems: boolean) {
       label: formatItemLabel(item),
       totalText: joinDetails(formatQuantity(qty, item.unit), formatMoney(amount)),
     };
-    const promisedText = item.pendingQty !== '0' && t('promised', withUnit(item.pendingQty));
+    const isContested =
+      item.pendingQty !== '0' && sumDecimals([qty, item.pendingQty]).gt(item.usableQty);
+    const promisedText = isContested && t('promised', withUnit(item.pendingQty));
     // A dose that is not typed yet is no mistake until the doctor tries to finish.
     const showsProblem = problem && (showsProblems || line.dose !== '');
     const errorText = joinDetails(

@@ -28,7 +28,7 @@ const TABLE_PAGE_SIZE = 25;
 export function usePeriodFormat() {
   const { formatDay } = useFormat();
   return ({ from, to }: Period) =>
-    from === to ? formatDay(to) : `${formatDay(from, 'short')} – ${formatDay(to)}`;
+    from === to ? formatDay(to) : `${formatDay(from)} – ${formatDay(to)}`;
 }
 
 function RevenueTable<Row extends { id: string; revenue: string }>({

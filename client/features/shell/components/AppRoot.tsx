@@ -22,9 +22,19 @@ import { ToastHost } from './ToastHost';
 void SplashScreen.preventAutoHideAsync();
 
 const FONTS = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold, ...Feather.font };
+/** The calendar asks for these Material icons. */
+const FEATHER_EQUIVALENTS: Record<string, IconName> = {
+  'menu-down': 'chevron-down',
+  'menu-up': 'chevron-up',
+};
 const PAPER_SETTINGS = {
   icon: ({ name, size, color }: { name: string; size: number; color?: string }) => (
-    <Feather name={name as IconName} size={size} color={color} aria-hidden />
+    <Feather
+      name={FEATHER_EQUIVALENTS[name] ?? (name as IconName)}
+      size={size}
+      color={color}
+      aria-hidden
+    />
   ),
 };
 

@@ -30,7 +30,7 @@ function FollowUpOffer({ visit }: { visit: VisitDetail }) {
   const t = useVisitStrings();
   const followUpStrings = useFollowUpStrings();
   const { formatDay } = useFormat();
-  const { id: visitId, patientId, date, diagnosis, prescriptions } = visit;
+  const { id: visitId, patientId, date, prescriptions } = visit;
   const planned = useApiQuery(followUpApi.list, { patientId }).data?.items.find(
     (followUp) => followUp.visitId === visitId,
   );
@@ -42,7 +42,8 @@ function FollowUpOffer({ visit }: { visit: VisitDetail }) {
     defaultValues: {
       patientId,
       visitId,
-      note: diagnosis,
+      // Not the diagnosis: the front desk reads follow-ups, and may not read the record.
+      note: t('followUpReason'),
       due: medicineEndDay ?? shiftDay(date, DEFAULT_FOLLOW_UP_DAYS),
     },
   });

@@ -10,6 +10,7 @@ import { usePrescriptionEditor } from '@/features/prescriptions/hooks/usePrescri
 import { useApiMutation } from '@/shared/api/useApiMutation';
 import { useCommonStrings } from '@/shared/i18n/locales';
 import { useFormat } from '@/shared/i18n/useFormat';
+import { useIsOffline } from '@/shared/offline/connectivity';
 import { useLayout } from '@/shared/theme';
 import { useVisitStrings } from '../locales';
 import { editDraft, getDraftVersion, useDraft, useHasUnsentDraft } from '../services/draft.service';
@@ -23,10 +24,11 @@ function SaveStatus({ visitId }: { visitId: string }) {
   const t = useVisitStrings();
   const common = useCommonStrings();
   const isUnsent = useHasUnsentDraft(visitId);
+  const unsentText = t(useIsOffline() ? 'savedOnDevice' : 'saving');
   return (
     <Row gap="xs" justify="flex-end" style={styles.saveStatus}>
       <Icon name={isUnsent ? 'upload-cloud' : 'check'} size={14} />
-      <AppText variant="caption">{isUnsent ? t('savedOnDevice') : common('saved')}</AppText>
+      <AppText variant="caption">{isUnsent ? unsentText : common('saved')}</AppText>
     </Row>
   );
 }

@@ -3,7 +3,7 @@ import type { StaffContext } from '../../shared/context';
 import { selectExpiringBatches } from '../pharmacy/batch.model';
 import { selectLowStockItems } from '../pharmacy/inventory.model';
 
-const ALERT_ROW_COUNT = 4;
+const ALERT_ROW_COUNT = 3;
 
 export async function getStockAlerts(context: StaffContext): Promise<StockAlerts> {
   const [items, batches] = await Promise.all([

@@ -1,4 +1,8 @@
-import type { Appointment, DoctorSchedule } from '@loquat/domain/appointments/appointment.api';
+import {
+  isAwaited,
+  type Appointment,
+  type DoctorSchedule,
+} from '@loquat/domain/appointments/appointment.api';
 import { getShifts, listSlotTimes } from '@loquat/domain/appointments/schedule';
 import { toClinicTime } from '@loquat/domain/clinic/clinicDay';
 import { shiftDay, type Day } from '@loquat/domain/common/days';
@@ -107,7 +111,7 @@ export function renderStatusPage(
     day: formatDay(day, language, 'long'),
     time,
     doctorName,
-    canCancel: status === 'requested' || status === 'confirmed',
+    canCancel: isAwaited({ status }),
   });
 }
 

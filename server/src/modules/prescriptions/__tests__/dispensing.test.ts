@@ -59,7 +59,7 @@ test('20 concurrent dispenses against stock for 5 give 15 named shortages', asyn
   const responses = await Promise.all(pending.map((entry) => sendDispense(clinic, entry)));
   expect(countStatuses(responses)).toEqual({ 200: 5, 409: 15 });
   expect(responses.filter(({ ok }) => !ok).map(({ body }) => body.message)).toEqual(
-    Array(15).fill('Insufficient stock: Amoxicillin is short by 2 capsule.'),
+    Array(15).fill('Insufficient stock: Amoxicillin is short by 2 capsules.'),
   );
 });
 

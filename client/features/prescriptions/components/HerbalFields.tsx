@@ -1,12 +1,12 @@
 import { describeIssue } from '@loquat/domain/common/validationMessages';
 import { prescriptionInput } from '@loquat/domain/prescriptions/prescription.schema';
 import type { PrescriptionDraft } from '@loquat/domain/visits/draft';
-import { FieldRow, IconButton, Row, SuggestionMenu, TextField } from '@/components/ui';
+import { IconButton, Row, SuggestionMenu, SELECT_ON_FOCUS, TextField } from '@/components/ui';
 import { useLanguage } from '@/shared/i18n/i18n';
 import { useCommonStrings } from '@/shared/i18n/locales';
 import { COMMON_USAGES, usePrescriptionStrings } from '../locales';
 
-export function HerbalFooter({
+export function HerbalFields({
   draft,
   onChange,
 }: {
@@ -25,13 +25,13 @@ export function HerbalFooter({
   const setUsage = (usage: string) => onChange({ ...draft, usage });
   const name = t('packets');
   return (
-    <FieldRow>
+    <>
       <TextField
         width={146}
         label={name}
         inputMode="numeric"
         maxLength={3}
-        selectTextOnFocus
+        {...SELECT_ON_FOCUS}
         value={draft.packets}
         error={issue && describeIssue(issue)[language]}
         onChangeText={setPackets}
@@ -65,6 +65,6 @@ export function HerbalFooter({
           />
         }
       />
-    </FieldRow>
+    </>
   );
 }

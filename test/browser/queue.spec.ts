@@ -1,0 +1,55 @@
+import { ticketApi } from '@loquat/domain/queue/ticket.api';
+import { createPatient, createTicket } from '../support/factories';
+import { expect, test } from './fixtures';
+
+test('a ticket moves to another doctor', async ({ openApp, clinic }) => {
+  await clinic.addStaff('doctor', 'Sun Li');
+  await createTicket(clinic);
+  const app = await openApp(clinic.desk, '/queue');
+  await app.tap('Actions for Wang Fang');
+  await app.choose('menuitem', 'Move to Dr Sun Li');
+  await expect(app.getByName('region', 'Dr Sun Li')).toContainText('Wang Fang');
+});
+
+test('a ticket is called out of turn', async ({ openApp, clinic }) => {
+  await createTicket(clinic);
+  await createTicket(clinic, { patient: await createPatient(clinic, { name: 'Liu Yang' }) });
+  const app = await openApp(clinic.desk, '/queue');
+  await app.tap('Actions for Liu Yang');
+  await app.choose('menuitem', 'Call now');
+  await expect(app.getByName('group', 'Called')).toContainText('Liu Yang');
+});
+
+test('a patient who left is removed from the board', async ({ openApp, clinic }) => {
+  await createTicket(clinic);
+  const app = await openApp(clinic.desk, '/queue');
+  await app.tap('Actions for Wang Fang');
+  await app.choose('menuitem', 'Mark as left');
+  await app.tap('Mark as left');
+  await app.tap('Call next');
+  await expect(app.getText('No one waiting.')).toBeVisible();
+});
+
+test('the display runs signed out, masks names and speaks each number', async ({
+  openApp,
+  clinic,
+}) => {
+  const ticket = await createTicket(clinic, {
+    patient: await createPatient(clinic, { name: '王小芳' }),
+  });
+  const app = await openApp(clinic.desk, '/queue');
+  await app.tap('Waiting-room display');
+  await app.tap('Sign out and show it here');
+  await app.page.evaluate(() => {
+    globalThis.spokenTexts = [];
+    globalThis.speechSynthesis.speak = ({ text }) => globalThis.spokenTexts.push(text);
+  });
+  await app.tap('Turn sound on');
+  await clinic.doctor.call(ticketApi.call, ticket);
+
+  await expect(app.getByName('region', 'Lin Tao')).toContainText('Please come in1王*芳');
+  await expect
+    .poll(() => app.page.evaluate(() => globalThis.spokenTexts))
+    .toEqual(['Number 1, please see Doctor Lin Tao.']);
+  expect((await clinic.desk.send(ticketApi.list)).status).toBe(401);
+});
