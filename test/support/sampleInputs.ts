@@ -122,7 +122,7 @@ export function describeEndpoint({ method, path }) {
   return `${method} ${path}`;
 }
 
-export function listInputFields(endpoint) {
+function listInputFields(endpoint) {
   return Object.keys(endpoint.input.shape);
 }
 

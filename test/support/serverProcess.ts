@@ -2,15 +2,17 @@ import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
+import packageJson from '../../package.json' with { type: 'json' };
 
 const PROJECT_ROOT = path.join(import.meta.dirname, '../..');
+const START_ARGS = packageJson.scripts.start.split(' ').slice(1);
 
 export function buildServer() {
   execFileSync('npm', ['run', 'build:server'], { cwd: PROJECT_ROOT });
 }
 
 /** Starts the production bundle, or `args`, and waits for the log line that names its port. */
-export async function startServerProcess(variables, args = ['dist/server/index.js']) {
+export async function startServerProcess(variables, args = START_ARGS) {
   const child = spawn(process.execPath, args, {
     cwd: PROJECT_ROOT,
     env: {

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Menu } from 'react-native-paper';
 import { CORNER } from '@/constants/scales';
@@ -25,15 +25,15 @@ export function ActionMenu({
   const t = useCommonStrings();
   const styles = useStyles();
   const isOffline = useIsOffline();
-  const triggerRef = useRef<View>(null);
+  const [triggerView, setTriggerView] = useState<View | null>(null);
   const [anchor, setAnchor] = useState<{ x: number; y: number }>();
   const availableActions = actions.filter((action) => !!action);
   if (availableActions.length === 0) return null;
 
   const openMenu = () =>
-    triggerRef.current?.measureInWindow((x, y, _width, height) => setAnchor({ x, y: y + height }));
+    triggerView?.measureInWindow((x, y, _width, height) => setAnchor({ x, y: y + height }));
   return (
-    <View ref={triggerRef} collapsable={false}>
+    <View ref={setTriggerView} collapsable={false}>
       {renderTrigger ? (
         renderTrigger(openMenu)
       ) : (

@@ -32,7 +32,7 @@ function formatValue(field: string, value: unknown, language: Language): string 
   if (typeof value === 'object') {
     return describeChanges({ before: null, after: { ...value } }, language).join('; ') || '–';
   }
-  const text = String(value as string | number | boolean);
+  const text = typeof value === 'string' ? value : JSON.stringify(value);
   if (field.endsWith('At')) return formatDay(text, language, 'dateTime');
   const isEnumerated = typeof value === 'boolean' || ENUM_FIELDS.has(field);
   return (isEnumerated && HISTORY_TERMS[text]?.[language]) || text;

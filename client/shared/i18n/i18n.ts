@@ -13,7 +13,7 @@ const i18n = createInstance({
 });
 void i18n.init();
 
-export function getDeviceLanguage(): Language {
+function getDeviceLanguage(): Language {
   return getLocales()[0]?.languageCode === 'zh' ? 'zh' : 'en';
 }
 

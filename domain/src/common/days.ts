@@ -1,5 +1,4 @@
-import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { millisecondsInDay } from 'date-fns/constants';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
@@ -12,12 +11,13 @@ export function toDay(date: Date): Day {
 }
 
 export function shiftDay(day: Day, dayCount: number): Day {
-  return toDay(addDays(parseISO(day), dayCount));
+  // Date.parse reads a day as midnight UTC, where every day has the same length.
+  return new Date(Date.parse(day) + dayCount * millisecondsInDay).toISOString().slice(0, 10);
 }
 
 /** Negative when `to` is before `from`. */
 export function countDaysBetween(from: Day, to: Day): number {
-  return differenceInCalendarDays(parseISO(to), parseISO(from));
+  return (Date.parse(to) - Date.parse(from)) / millisecondsInDay;
 }
 
 /** Monday to Sunday. */

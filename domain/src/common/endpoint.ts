@@ -51,9 +51,11 @@ export const emptyInput = z.object({});
 export const idInput = z.object({ id: idField });
 export const languageInput = z.object({ language: z.enum(LANGUAGES).default('zh') });
 
+export const DEFAULT_PAGE_SIZE = 50;
+
 /** Clients pass `nextCursor` back unchanged as `cursor`. */
 export const pageInput = z.object({
-  limit: integerField(1, 200).default(50),
+  limit: integerField(1, 200).default(DEFAULT_PAGE_SIZE),
   cursor: integerField(0, 10_000_000).default(0),
 });
 export type PageInput = z.output<typeof pageInput>;

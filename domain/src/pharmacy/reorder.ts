@@ -4,7 +4,7 @@ import { isUsable, type StockBatch } from './allocation';
 import type { BatchForecast } from './forecast';
 
 const MIN_COVER_DAYS = 14;
-export const TARGET_COVER_DAYS = 30;
+const TARGET_COVER_DAYS = 30;
 
 /** Returns null if the item needs no order. Stock that will expire unused does not count. */
 export function planReorder(

@@ -61,7 +61,19 @@ export const prescriptionApi = defineEndpoints({
       status: z.enum(PRESCRIPTION_STATUSES).optional(),
       patientId: idField.optional(),
     }),
-    output: pageOutput(prescriptionRecordSchema.extend({ short: z.boolean() })),
+    output: pageOutput(prescriptionRecordSchema),
+  },
+  listQueue: {
+    method: 'get',
+    path: '/prescriptions/queue',
+    summary: 'List prescriptions without their lines, marking those that are short of stock',
+    access: 'readPrescriptions',
+    input: pageInput.extend({ status: z.enum(PRESCRIPTION_STATUSES).default('pending') }),
+    output: pageOutput(
+      prescriptionRecordSchema
+        .omit({ lines: true })
+        .extend({ lineCount: z.number(), short: z.boolean() }),
+    ),
   },
   listSentBack: {
     method: 'get',

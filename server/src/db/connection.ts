@@ -1,6 +1,7 @@
 import { CamelCasePlugin, Kysely, PostgresDialect, type Dialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { withPreparedStatements } from './preparedStatements';
 import type { Tables } from './tables';
 
 export type Database = Kysely<Tables>;
@@ -23,12 +24,21 @@ export function connectDatabase(connectionString: string, logger: Logger): Datab
   for (const [oid, parse] of Object.entries(COLUMN_PARSERS)) {
     types.setTypeParser(Number(oid), parse);
   }
-  const pool = new pg.Pool({ connectionString, types, connectionTimeoutMillis: 10_000 });
+  const pool = new pg.Pool({
+    connectionString,
+    types,
+    connectionTimeoutMillis: 10_000,
+    // A connection keeps its prepared plans, so it outlives the pauses of a quiet clinic.
+    idleTimeoutMillis: 300_000,
+    keepAlive: true,
+    // JIT compilation takes longer than any of these queries, and the data is cached or on SSD.
+    options: '-c jit=off -c random_page_cost=1.1',
+  });
 
   // Without listeners, a dropped connection is an uncaught exception.
   const logConnectionError = (error: Error) => logger.warn({ error }, 'Database connection lost');
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
 
-  return createDatabase(new PostgresDialect({ pool }));
+  return createDatabase(new PostgresDialect({ pool: withPreparedStatements(pool) }));
 }

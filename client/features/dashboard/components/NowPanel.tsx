@@ -3,7 +3,7 @@ import { hasRole } from '@loquat/domain/staff/permissions';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { AppText, Button, Column, Panel } from '@/components/ui';
-import { usePrescriptions } from '@/features/prescriptions/services/prescription.service';
+import { useDispenseQueue } from '@/features/prescriptions/services/prescription.service';
 import { CallNextButton } from '@/features/queue/components/QueueLane';
 import { useTicketFormat } from '@/features/queue/components/TicketViews';
 import { useOpenConsultation, useTickets } from '@/features/queue/services/ticket.service';
@@ -80,7 +80,7 @@ function QueuePanel({ doctorId }: { doctorId?: string }) {
 function DispensePanel() {
   const t = useDashboardStrings();
   const common = useCommonStrings();
-  const pending = usePrescriptions({ status: 'pending' }).data?.items;
+  const pending = useDispenseQueue('pending').data?.items;
   const next = pending?.[0];
   if (!next)
     return <PanelContent label={t('now')} title={pending ? t('nothingToDispense') : ' '} />;

@@ -9,7 +9,7 @@ import { RecipientsDialog, RemoveStockDialog, UpdateBatchDialog } from './BatchD
 
 type ActionName = 'writeOff' | 'returnToSupplier' | 'hold' | 'release' | 'correct' | 'recipients';
 
-export function BatchActions({ batch }: { batch: Batch }) {
+function BatchActions({ batch }: { batch: Batch }) {
   const t = usePharmacyStrings();
   const common = useCommonStrings();
   const { today, isAllowed } = useStaffSession();

@@ -5,16 +5,20 @@ import { usePrescriptionStrings } from '../locales';
 
 const SUMMARY_LINE_COUNT = 3;
 
+type PrescriptionSize = Pick<FormulaPrescription, 'type' | 'packets'> & { lineCount: number };
+
 export function usePrescriptionFormat() {
   const t = usePrescriptionStrings();
 
   /** Such as "Herbal · 7 packets". */
-  function formatSize({ type, packets, lines }: FormulaPrescription): string {
+  function formatSize(prescription: FormulaPrescription | PrescriptionSize): string {
+    const { type, packets } = prescription;
+    const lineCount = 'lines' in prescription ? prescription.lines.length : prescription.lineCount;
     return joinDetails(
       t(type),
       type === 'herbal'
         ? t('packetCount', { count: packets })
-        : t('itemCount', { count: lines.length }),
+        : t('itemCount', { count: lineCount }),
     );
   }
 

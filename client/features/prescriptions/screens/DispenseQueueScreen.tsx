@@ -19,7 +19,7 @@ import { useRouteChoice, useRouteParam } from '@/shared/useRouteParam';
 import { DispenseCard } from '../components/DispenseCard';
 import { usePrescriptionFormat } from '../hooks/usePrescriptionFormat';
 import { usePrescriptionStrings } from '../locales';
-import { usePrescriptions } from '../services/prescription.service';
+import { useDispenseQueue } from '../services/prescription.service';
 
 const TABS = ['pending', 'dispensed'] as const;
 
@@ -31,7 +31,7 @@ export function DispenseQueueScreen() {
   const counts = useWorkCounts().data;
   const [status = 'pending'] = useRouteChoice('status', TABS);
   const [selectedId, setSelectedId] = useRouteParam('id');
-  const prescriptions = usePrescriptions({ status });
+  const prescriptions = useDispenseQueue(status);
   const nextId = prescriptions.data?.items.find(({ id }) => id !== selectedId)?.id;
 
   // The selection is pinned in the URL, so that a poll never puts another patient under Dispense.

@@ -12,9 +12,13 @@ import { useLanguage } from '@/shared/i18n/i18n';
 import { printHtml } from '@/shared/platform/printHtml';
 import { useAsyncAction } from '@/shared/useAsyncAction';
 
-export function usePrescriptions(filters: { status?: PrescriptionStatus; patientId?: string }) {
-  const refetchInterval = filters.status === 'pending' ? FAST_POLL_INTERVAL_MS : undefined;
-  return useApiPages(prescriptionApi.list, filters, { refetchInterval });
+export function usePrescriptions(filters: { patientId: string }) {
+  return useApiPages(prescriptionApi.list, filters);
+}
+
+export function useDispenseQueue(status: PrescriptionStatus) {
+  const refetchInterval = status === 'pending' ? FAST_POLL_INTERVAL_MS : undefined;
+  return useApiPages(prescriptionApi.listQueue, { status }, { refetchInterval });
 }
 
 export function usePrescription(id: string) {

@@ -35,7 +35,7 @@ create table formulas (
 create index on formulas (doctor_id);
 
 create table prescription_lines (
-  id uuid primary key default gen_random_uuid(),
+  id uuid not null default gen_random_uuid(),
   clinic_id uuid not null,
   prescription_id uuid not null,
   position int not null,
@@ -50,7 +50,7 @@ create table prescription_lines (
   qty quantity not null check (qty > 0),
   price unit_price not null,
   amount amount not null,
-  unique (prescription_id, position),
+  primary key (prescription_id, position),
   foreign key (clinic_id, prescription_id) references prescriptions (clinic_id, id),
   foreign key (clinic_id, item_id) references items (clinic_id, id)
 );

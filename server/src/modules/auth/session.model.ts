@@ -1,5 +1,6 @@
 import type { User } from '@loquat/domain/auth/auth.api';
-import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import { sql } from 'kysely';
+import { compileOnce, type Bind } from '../../db/compileOnce';
 import type { DatabaseContext, Identity, UserContext } from '../../shared/context';
 import { STAFF_COLUMNS } from '../staff/staff.model';
 
@@ -43,27 +44,36 @@ export async function deleteUserSessions({ db }: DatabaseContext, userId: string
   await db.deleteFrom('sessions').where('userId', '=', userId).execute();
 }
 
+const selectIdentity = compileOnce((db, bind: Bind<{ tokenHash: string; now: Date }>) =>
+  db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .leftJoin(db.selectFrom('staff').select(STAFF_COLUMNS).as('staff'), (join) =>
+      join.onRef('staff.userId', '=', 'users.id').on((eb) => eb.ref('staff.active')),
+    )
+    .leftJoin('clinics', 'clinics.id', 'staff.clinicId')
+    .selectAll('clinics')
+    .select((eb) => [
+      eb.fn.toJson('users').as('user'),
+      sql<Identity['staff']>`to_json(staff)`.as('staff'),
+    ])
+    .where(
+      'sessions.tokenHash',
+      '=',
+      bind(({ tokenHash }) => tokenHash),
+    )
+    .where(
+      'sessions.expiresAt',
+      '>',
+      bind(({ now }) => now.toISOString()),
+    ),
+);
+
 export async function findIdentity(
   { db, now }: DatabaseContext,
   tokenHash: string,
 ): Promise<Identity | undefined> {
-  const row = await db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .leftJoin('staff as membership', (join) =>
-      join.onRef('membership.userId', '=', 'users.id').on((eb) => eb.ref('membership.active')),
-    )
-    .leftJoin('clinics', 'clinics.id', 'membership.clinicId')
-    .selectAll('clinics')
-    .select((eb) => eb.fn.toJson('users').as('user'))
-    .select((eb) =>
-      jsonObjectFrom(
-        eb.selectFrom('staff').select(STAFF_COLUMNS).whereRef('staff.id', '=', 'membership.id'),
-      ).as('staff'),
-    )
-    .where('sessions.tokenHash', '=', tokenHash)
-    .where('sessions.expiresAt', '>', now.toISOString())
-    .executeTakeFirst();
+  const [row] = await selectIdentity(db, { tokenHash, now });
   if (!row) return undefined;
 
   const { user, staff, ...clinic } = row;

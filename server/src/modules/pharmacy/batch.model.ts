@@ -11,8 +11,7 @@ import type { ClinicContext, StaffContext } from '../../shared/context';
 import { embedItemLabel } from './item.model';
 import type { BatchTable } from './pharmacy.tables';
 
-/** A literal instead of a parameter, so that the planner can use the partial indexes. */
-export const HAS_STOCK = sql<boolean>`batches.qty_on_hand > 0`;
+export const HAS_STOCK = sql<boolean>`batches.has_stock`;
 const ITEM_SEARCH_TEXT = sql<string>`(select search_text from items where id = batches.item_id)`;
 
 function buildStockBatchQuery({ db, clinic }: ClinicContext) {

@@ -1,15 +1,20 @@
-import { shiftDay } from '@loquat/domain/common/days';
+import { shiftDay, type Day } from '@loquat/domain/common/days';
 import type { ParsedInput } from '@loquat/domain/common/endpoint';
 import { normalizeSearchTerm } from '@loquat/domain/common/search';
 import type { itemApi, StockFilter } from '@loquat/domain/pharmacy/item.api';
 import { sql } from 'kysely';
-import { fetchPage, matchesAnyId, toSubstringPattern } from '../../db/queries';
+import { fetchPage, toSubstringPattern } from '../../db/queries';
 import type { ClinicContext } from '../../shared/context';
 import { HAS_STOCK } from './batch.model';
 import { buildItemQuery } from './item.model';
 
 function sumStock(condition = sql`true`) {
   return sql<string>`coalesce(sum(qty_on_hand) filter (where ${condition}), 0)`;
+}
+
+/** An aggregate over `batches`. */
+export function sumUsableStock(today: Day) {
+  return sumStock(sql`expiry >= ${today} and not held`);
 }
 
 function buildInventoryQuery(context: ClinicContext, filter?: StockFilter) {
@@ -20,7 +25,7 @@ function buildInventoryQuery(context: ClinicContext, filter?: StockFilter) {
         .selectFrom('batches')
         .select([
           sumStock().as('qtyOnHand'),
-          sumStock(sql`expiry >= ${today} and not held`).as('usableQty'),
+          sumUsableStock(today).as('usableQty'),
           sumStock(sql`expiry < ${today}`).as('expiredQty'),
           sql<string | null>`min(expiry)`.as('nearestExpiry'),
         ])
@@ -67,15 +72,6 @@ export function selectLowStockItems(context: ClinicContext, limit: number) {
 
 export function findItemWithStock(context: ClinicContext, { id }: { id: string }) {
   return buildInventoryQuery(context).where('id', '=', id).executeTakeFirst();
-}
-
-export async function selectUsableQuantities(context: ClinicContext, itemIds: readonly string[]) {
-  const rows = await buildInventoryQuery(context)
-    .clearSelect()
-    .select(['id', 'usableQty'])
-    .where(matchesAnyId('id', itemIds))
-    .execute();
-  return new Map(rows.map((row) => [row.id, row]));
 }
 
 /** What the pending prescriptions will take, by item id. */

@@ -47,7 +47,7 @@ export function selectLedger(
 export async function selectTurnover({ db, clinic }: ClinicContext, period: Period) {
   const { start, end } = toInstantRange(period, clinic.timeZone);
   const onHand = sql`(select coalesce(sum(qty_on_hand), 0) from batches
-    where item_id = items.id and qty_on_hand > 0)`;
+    where item_id = items.id and has_stock)`;
   const sinceStart = db
     .selectFrom('stockMoves')
     .select([

@@ -4,7 +4,8 @@ import { defineRoute } from '../../shared/route';
 import { fillPrescription, undoDispense } from './dispensing.service';
 import { deleteFormula } from './formula.model';
 import { createFormula, listFormulas } from './formula.service';
-import { getPrescriptionDetail, listPrescriptions } from './prescription.service';
+import { selectDispenseQueue, selectPrescriptions } from './prescription.model';
+import { getPrescriptionDetail } from './prescription.service';
 import { renderPrescription } from './prescriptionSheet.service';
 import {
   cancelWaitingPrescription,
@@ -14,7 +15,8 @@ import {
 } from './reissue.service';
 
 export const prescriptionRoutes = [
-  defineRoute(prescriptionApi.list, listPrescriptions),
+  defineRoute(prescriptionApi.list, selectPrescriptions),
+  defineRoute(prescriptionApi.listQueue, selectDispenseQueue),
   defineRoute(prescriptionApi.listSentBack, listSentBack),
   defineRoute(prescriptionApi.get, getPrescriptionDetail),
   defineRoute(prescriptionApi.reissue, reissuePrescription),

@@ -5,6 +5,7 @@ import type {
 } from '@loquat/domain/prescriptions/prescription.schema';
 import { sql, type Updateable } from 'kysely';
 import { buildBulkInsert } from '../../db/bulkInsert';
+import { executeTogether } from '../../db/queries';
 import type { ClinicContext } from '../../shared/context';
 import type { PrescriptionTable } from './prescription.tables';
 
@@ -12,12 +13,12 @@ export async function insertPrescription(
   { db, clinic }: ClinicContext,
   { lines, warnings, cancellation, ...prescription }: Prescription,
 ): Promise<void> {
-  await db
-    .insertInto('prescriptions')
-    .values({ ...prescription, warnings: JSON.stringify(warnings), clinicId: clinic.id })
-    .execute();
+  const row = { ...prescription, warnings: JSON.stringify(warnings), clinicId: clinic.id };
   const lineRows = lines.map((line, position) => ({ ...line, position, clinicId: clinic.id }));
-  await buildBulkInsert(db, 'prescriptionLines', lineRows).execute();
+  await executeTogether(db, [
+    db.insertInto('prescriptions').values(row),
+    buildBulkInsert(db, 'prescriptionLines', lineRows),
+  ]);
 }
 
 function buildUpdateQuery({ db, clinic }: ClinicContext, changes: Updateable<PrescriptionTable>) {

@@ -33,7 +33,9 @@ function buildTicketQuery({ db, clinic }: ClinicContext) {
 
 export function selectBoardTickets(context: ClinicContext) {
   return buildTicketQuery(context)
-    .where((eb) => eb('tickets.date', '=', context.today).or('tickets.status', '=', 'in_consult'))
+    .where((eb) =>
+      eb('tickets.date', '=', context.today).or('tickets.status', '=', sql.lit('in_consult')),
+    )
     .orderBy('tickets.position')
     .execute();
 }

@@ -1,18 +1,18 @@
 import { toInstantRange } from '@loquat/domain/clinic/clinicDay';
 import type { Period } from '@loquat/domain/common/period';
 import type { Report } from '@loquat/domain/reports/report.api';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import type { ClinicContext } from '../../shared/context';
 import { requireFound } from '../../shared/errors';
 
-/** Runs `select` with the period's `closed_visits`, `dispensed`, `charges` and `activity`. */
-async function queryPeriod<Row>(
-  { db, clinic }: ClinicContext,
-  period: Period,
-  select: RawBuilder<Row>,
-): Promise<Row[]> {
+type PeriodTotals = { [Name in keyof Report['kpis']]: Report['kpis'][Name]['value'] } & {
+  series: Report['series']['current'];
+};
+
+/** Defines `closed_visits`, `dispensed`, `charges` and `activity` for the fragments below. */
+function buildPeriodTables({ clinic }: ClinicContext, period: Period) {
   const { start, end } = toInstantRange(period, clinic.timeZone);
-  const { rows } = await sql<Row>`
+  return sql`
     with closed_visits as (
       select id, patient_id, doctor_id, closed_at from visits
       where clinic_id = ${clinic.id} and closed_at >= ${start} and closed_at < ${end}
@@ -22,77 +22,80 @@ async function queryPeriod<Row>(
     ), charges as (
       select doctor_id, closed_at, service_id, qty, amount
       from closed_visits join visit_charges on visit_id = closed_visits.id
-    ), activity (doctor_id, at, visits, revenue) as (
+    ), events (doctor_id, at, visits, revenue) as (
       select doctor_id, closed_at, 1, 0.00 from closed_visits
       union all
       select doctor_id, closed_at, 0, amount from charges
       union all
-      select (select doctor_id from visits where id = visit_id), dispensed_at, 0, total
-      from dispensed
-    )
-    ${select}`.execute(db);
-  return rows;
+      select coalesce(doctor_id, (select doctor_id from visits where id = visit_id)),
+        dispensed_at, 0, total
+      from dispensed left join closed_visits on closed_visits.id = visit_id
+    ), activity as (
+      select doctor_id, (at at time zone ${clinic.timeZone})::date as day,
+        sum(visits)::int as visits, sum(revenue) as revenue
+      from events group by 1, 2
+    ), days (day) as (
+      select generate_series(${period.from}::timestamp, ${period.to}::timestamp, '1 day')::date
+    )`;
 }
 
-type Kpis = { [Name in keyof Report['kpis']]: Report['kpis'][Name]['value'] };
+// Amounts inside JSON are cast to text, because JSON would carry them as floating-point numbers.
+const DAILY_SERIES = sql`
+  select json_agg(entry order by day) from (
+    select day, coalesce(sum(visits), 0) as visits, coalesce(sum(revenue), 0.00)::text as revenue
+    from days left join activity using (day) group by day
+  ) entry`;
 
-export async function selectKpis(context: ClinicContext, period: Period): Promise<Kpis> {
-  const select = sql<Kpis>`
-    select visits, revenue, new_patients, repeat_rate,
-      coalesce(round(revenue / nullif(visits, 0), 2), 0.00) as average_spend
+const PERIOD_TOTALS = sql`
+  select visits, revenue, new_patients, repeat_rate, (${DAILY_SERIES}) as series,
+    coalesce(round(revenue / nullif(visits, 0), 2), 0.00) as average_spend
+  from (
+    select coalesce(sum(visits), 0) as visits, coalesce(sum(revenue), 0.00) as revenue
+    from activity
+  ) totals, (
+    select
+      count(*) filter (where first_closed_at = (
+        select min(closed_at) from visits where visits.patient_id = seen.patient_id
+      )) as new_patients,
+      coalesce(avg((visit_count > 1)::int), 0)::float8 as repeat_rate
     from (
-      select coalesce(sum(visits), 0) as visits, coalesce(sum(revenue), 0.00) as revenue
-      from activity
-    ) totals, (
-      select
-        count(*) filter (where first_closed_at = (
-          select min(closed_at) from visits where visits.patient_id = seen.patient_id
-        )) as new_patients,
-        coalesce(avg((visit_count > 1)::int), 0)::float8 as repeat_rate
-      from (
-        select patient_id, count(*) as visit_count, min(closed_at) as first_closed_at
-        from closed_visits group by patient_id
-      ) seen
-    ) patient_totals`;
-  const [kpis] = await queryPeriod(context, period, select);
-  return requireFound(kpis);
-}
+      select patient_id, count(*) as visit_count, min(closed_at) as first_closed_at
+      from closed_visits group by patient_id
+    ) seen
+  ) patient_totals`;
 
-export function selectDailySeries(context: ClinicContext, period: Period) {
-  const select = sql<Report['series']['current'][number]>`
-    select day::date, coalesce(visits, 0) as visits, coalesce(revenue, 0.00) as revenue
-    from generate_series(${period.from}::timestamp, ${period.to}::timestamp, '1 day') day
-    left join (
-      select (at at time zone ${context.clinic.timeZone})::date as active_day,
-        sum(visits) as visits, sum(revenue) as revenue
-      from activity group by 1
-    ) totals on active_day = day::date
-    order by day`;
-  return queryPeriod(context, period, select);
-}
+const DOCTOR_TABLE = sql`
+  select coalesce(json_agg(entry order by revenue::numeric desc, name), '[]') from (
+    select id, name, sum(visits) as visits, sum(revenue)::text as revenue
+    from activity join staff on id = doctor_id group by id
+  ) entry`;
 
-export function selectDoctorTotals(context: ClinicContext, period: Period) {
-  const select = sql<Report['tables']['doctors'][number]>`
-    select id, name, visits, revenue
+// "offset 0" keeps the lookup by prescription, so that the cost depends on the period alone.
+const ITEM_TABLE = sql`
+  select coalesce(json_agg(entry order by revenue::numeric desc, name), '[]') from (
+    select id, trim(name || ' ' || strength) as name, kind, unit, qty::text, revenue::text
     from (
-      select doctor_id, sum(visits) as visits, sum(revenue) as revenue from activity group by 1
-    ) totals join staff on id = doctor_id
-    order by revenue desc, name`;
-  return queryPeriod(context, period, select);
-}
-
-export function selectItemTotals(context: ClinicContext, period: Period) {
-  const select = sql<Report['tables']['items'][number]>`
-    select id, trim(name || ' ' || strength) as name, kind, unit, qty, revenue
-    from (
-      select item_id, sum(qty) as qty, sum(amount) as revenue from prescription_lines
-      where prescription_id = any(array(select id from dispensed)) group by 1
+      select item_id, sum(qty) as qty, sum(amount) as revenue
+      from dispensed, lateral (
+        select item_id, qty, amount from prescription_lines
+        where prescription_id = dispensed.id offset 0
+      ) line
+      group by 1
     ) totals join items on id = item_id
     union all
-    select id, title, 'service', '', qty, revenue
-    from (
-      select service_id, sum(qty) as qty, sum(amount) as revenue from charges group by 1
-    ) totals join storefront_services on id = service_id
-    order by revenue desc, name`;
-  return queryPeriod(context, period, select);
+    select id, title, 'service', '', sum(qty)::text, sum(amount)::text
+    from charges join storefront_services on id = service_id group by id
+  ) entry`;
+
+export async function selectTotals(context: ClinicContext, period: Period) {
+  const query = sql<PeriodTotals>`${buildPeriodTables(context, period)} ${PERIOD_TOTALS}`;
+  return requireFound((await query.execute(context.db)).rows[0]);
+}
+
+/** One statement reads one snapshot, so the tables add up to the totals during a working day. */
+export async function selectTotalsWithTables(context: ClinicContext, period: Period) {
+  const query = sql<PeriodTotals & Report['tables']>`${buildPeriodTables(context, period)}
+    select *, (${DOCTOR_TABLE}) as doctors, (${ITEM_TABLE}) as items
+    from (${PERIOD_TOTALS}) period_totals`;
+  return requireFound((await query.execute(context.db)).rows[0]);
 }

@@ -2,22 +2,17 @@ import type { ParsedInput } from '@loquat/domain/common/endpoint';
 import { compareValues, getComparisonPeriod } from '@loquat/domain/reports/comparison';
 import type { Report, reportApi } from '@loquat/domain/reports/report.api';
 import type { ClinicContext } from '../../shared/context';
-import {
-  selectDailySeries,
-  selectDoctorTotals,
-  selectItemTotals,
-  selectKpis,
-} from './report.model';
+import { selectTotals, selectTotalsWithTables } from './report.model';
 
-type ReportInput = ParsedInput<typeof reportApi.get>;
-
-async function buildReport(
+export async function getReport(
   context: ClinicContext,
-  { compare, ...period }: ReportInput,
+  { compare, ...period }: ParsedInput<typeof reportApi.get>,
 ): Promise<Report> {
   const comparisonPeriod = getComparisonPeriod(period, compare);
-  const current = await selectKpis(context, period);
-  const previous = await selectKpis(context, comparisonPeriod);
+  const [current, previous] = await Promise.all([
+    selectTotalsWithTables(context, period),
+    selectTotals(context, comparisonPeriod),
+  ]);
   return {
     period,
     comparisonPeriod,
@@ -28,21 +23,7 @@ async function buildReport(
       averageSpend: compareValues(current.averageSpend, previous.averageSpend),
       repeatRate: compareValues(current.repeatRate, previous.repeatRate),
     },
-    series: {
-      current: await selectDailySeries(context, period),
-      previous: await selectDailySeries(context, comparisonPeriod),
-    },
-    tables: {
-      doctors: await selectDoctorTotals(context, period),
-      items: await selectItemTotals(context, period),
-    },
+    series: { current: current.series, previous: previous.series },
+    tables: { doctors: current.doctors, items: current.items },
   };
-}
-
-/** Reads one snapshot, so that the tables add up to the cards while the clinic keeps working. */
-export function getReport(context: ClinicContext, input: ReportInput): Promise<Report> {
-  return context.db
-    .transaction()
-    .setIsolationLevel('repeatable read')
-    .execute((db) => buildReport({ ...context, db }, input));
 }

@@ -73,7 +73,7 @@ test("a doctor cannot cancel a colleague's prescription", async ({ clinic, item 
 test('the waiting list marks the prescriptions that are short', async ({ clinic, item }) => {
   await createPrescription(clinic, [buildLine(item, 10)]);
   await createPrescription(clinic, [buildLine(item, 6), buildLine(item, 5)]);
-  expect(await clinic.pharmacist.list(prescriptionApi.list, { status: 'pending' })).toMatchObject([
+  expect(await clinic.pharmacist.list(prescriptionApi.listQueue)).toMatchObject([
     { short: false },
     { short: true },
   ]);
