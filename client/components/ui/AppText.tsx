@@ -1,7 +1,7 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { ColorName } from '@/constants/colors';
 import { FONT } from '@/constants/scales';
-import { useColors } from '@/shared/theme';
+import { createStyles } from '@/shared/theme';
 
 interface AppTextProps extends TextProps {
   variant?: keyof typeof styles;
@@ -10,15 +10,24 @@ interface AppTextProps extends TextProps {
 }
 
 export function AppText({ variant = 'body', color, align, style, ...props }: AppTextProps) {
-  const colors = useColors();
+  const colorStyles = useColorStyles();
   const defaultColor = variant === 'caption' || variant === 'label' ? 'secondary' : 'text';
   return (
     <Text
       {...props}
-      style={[styles[variant], { color: colors[color ?? defaultColor], textAlign: align }, style]}
+      style={[
+        styles[variant],
+        colorStyles[color ?? defaultColor],
+        align && { textAlign: align },
+        style,
+      ]}
     />
   );
 }
+
+const useColorStyles = createStyles((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
 
 function defineType(fontFamily: string, fontSize: number, lineHeight: number) {
   // The weight is for Chinese, which falls back to the device's font. Inter's comes with its family.

@@ -1,4 +1,5 @@
 import { isAwaited } from '@loquat/domain/appointments/appointment.api';
+import { toClinicTime } from '@loquat/domain/clinic/clinicDay';
 import { hasRole } from '@loquat/domain/staff/permissions';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
@@ -19,17 +20,17 @@ import { useStockAlerts, useWorkCounts } from '../services/dashboard.service';
 
 const APPOINTMENT_ROW_COUNT = 6;
 
-function getPartOfDay() {
-  const hour = new Date().getHours();
-  if (hour < 12) return 'morning';
-  return hour < 18 ? 'afternoon' : 'evening';
+function getPartOfDay(timeZone: string) {
+  const { time } = toClinicTime(new Date(), timeZone);
+  if (time < '12:00') return 'morning';
+  return time < '18:00' ? 'afternoon' : 'evening';
 }
 
 export function DashboardScreen() {
   const t = useDashboardStrings();
   const common = useCommonStrings();
   const { formatDay } = useFormat();
-  const { staff, today } = useStaffSession();
+  const { clinic, staff, today } = useStaffSession();
   const counts = useWorkCounts().data;
   const alerts = useStockAlerts().data;
   const appointmentQuery = useAppointments({ from: today, to: today });
@@ -43,7 +44,7 @@ export function DashboardScreen() {
 
   return (
     <Screen
-      title={t(getPartOfDay(), { name })}
+      title={t(getPartOfDay(clinic.timeZone), { name })}
       subtitle={formatDay(today, 'long')}
       actions={
         <>

@@ -13,7 +13,13 @@ import { useFormat } from '@/shared/i18n/useFormat';
 import { useIsOffline } from '@/shared/offline/connectivity';
 import { useLayout } from '@/shared/theme';
 import { useVisitStrings } from '../locales';
-import { editDraft, getDraftVersion, useDraft, useHasUnsentDraft } from '../services/draft.service';
+import {
+  editDraft,
+  getDraft,
+  getDraftVersion,
+  useDraftPart,
+  useHasUnsentDraft,
+} from '../services/draft.service';
 import { ChargeList, usePricedCharges } from './ChargeList';
 import { ConsultationFrame } from './ConsultationFrame';
 import { EarlierVisits } from './EarlierVisits';
@@ -37,8 +43,9 @@ export function OpenConsultation({ visit }: { visit: VisitDetail }) {
   const t = useVisitStrings();
   const { language, formatMoney } = useFormat();
   const { isWide } = useLayout();
-  const draft = useDraft(visit);
-  const charges = usePricedCharges(draft.charges).filter((charge) => charge.amount);
+  const chargeDrafts = useDraftPart(visit, 'charges');
+  const completedFollowUpIds = useDraftPart(visit, 'completedFollowUpIds');
+  const charges = usePricedCharges(chargeDrafts).filter((charge) => charge.amount);
   const finishing = useApiMutation(visitApi.finish);
   const updateDrafts = useCallback(
     (update: (drafts: PrescriptionDraft[]) => PrescriptionDraft[]) =>
@@ -46,15 +53,15 @@ export function OpenConsultation({ visit }: { visit: VisitDetail }) {
     [visit],
   );
   const editor = usePrescriptionEditor({
-    drafts: draft.prescriptions,
+    drafts: useDraftPart(visit, 'prescriptions'),
     updateDrafts,
     allergies: visit.patient.allergies,
   });
   const total = sumAmounts([editor.total, ...charges.map((charge) => charge.amount ?? 0)]);
 
   function finishVisit(confirmedWarnings: string[]) {
-    const { complaint = '', diagnosis = '', notes, ...fields } = draft.texts;
-    const { vitals, completedFollowUpIds } = draft;
+    const { texts, vitals } = getDraft(visit);
+    const { complaint = '', diagnosis = '', notes, ...fields } = texts;
     finishing.run({
       id: visit.id,
       language,
@@ -76,12 +83,12 @@ export function OpenConsultation({ visit }: { visit: VisitDetail }) {
       {visit.addenda.map(({ id, text }) => (
         <Notice key={id} tone="warning" text={`${t('fromOtherDevice')}\n${text}`} />
       ))}
-      <RecordFields visit={visit} texts={draft.texts} />
-      <VitalFields visit={visit} vitals={draft.vitals} />
-      <ChargeList visit={visit} charges={draft.charges} />
+      <RecordFields visit={visit} />
+      <VitalFields visit={visit} />
+      <ChargeList visit={visit} charges={chargeDrafts} />
     </>
   );
-  const followUps = <OpenFollowUps visit={visit} completedIds={draft.completedFollowUpIds} />;
+  const followUps = <OpenFollowUps visit={visit} completedIds={completedFollowUpIds} />;
   const earlierVisits = <EarlierVisits visit={visit} onRepeated={editor.selectPrescription} />;
 
   return (

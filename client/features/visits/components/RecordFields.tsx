@@ -1,6 +1,5 @@
 import { describeIssue } from '@loquat/domain/common/validationMessages';
 import { RECORD_FIELDS } from '@loquat/domain/templates/recordFields';
-import type { VisitDraft } from '@loquat/domain/visits/draft';
 import { MAX_RECORD_TEXT_LENGTH } from '@loquat/domain/visits/record';
 import type { VisitDetail } from '@loquat/domain/visits/visit.api';
 import { VITAL_NAMES, VITALS, vitalsInput } from '@loquat/domain/visits/vitals';
@@ -9,12 +8,10 @@ import { Chip, FieldRow, Row, TextField } from '@/components/ui';
 import { useRecordLayout } from '@/features/templates/services/template.service';
 import { useLanguage } from '@/shared/i18n/i18n';
 import { useVisitStrings } from '../locales';
-import { editDraft } from '../services/draft.service';
+import { editDraft, useDraftPart } from '../services/draft.service';
 
-export const RecordFields = memo(function RecordFields({
-  visit,
-  texts,
-}: { visit: VisitDetail } & Pick<VisitDraft, 'texts'>) {
+export const RecordFields = memo(function RecordFields({ visit }: { visit: VisitDetail }) {
+  const texts = useDraftPart(visit, 'texts');
   const { fields, getLabel } = useRecordLayout();
   // A field that the template has dropped meanwhile stays while it holds text.
   return RECORD_FIELDS.filter((field) => fields.includes(field) || texts[field]).map((field) => (
@@ -31,10 +28,8 @@ export const RecordFields = memo(function RecordFields({
   ));
 });
 
-export const VitalFields = memo(function VitalFields({
-  visit,
-  vitals,
-}: { visit: VisitDetail } & Pick<VisitDraft, 'vitals'>) {
+export const VitalFields = memo(function VitalFields({ visit }: { visit: VisitDetail }) {
+  const vitals = useDraftPart(visit, 'vitals');
   const t = useVisitStrings();
   const language = useLanguage();
   const [isExpanded, setIsExpanded] = useState(false);

@@ -71,8 +71,13 @@ export function editDraft(
   });
 }
 
-export function useDraft(visit: VisitDetail): VisitDraft {
-  return useOutboxStore((state) => getCurrentDraft(state, visit));
+export function getDraft(visit: VisitDetail): VisitDraft {
+  return getCurrentDraft(useOutboxStore.getState(), visit);
+}
+
+/** Subscribes to one part, so that typing in it re-renders no other. */
+export function useDraftPart<Part extends keyof VisitDraft>(visit: VisitDetail, part: Part) {
+  return useOutboxStore((state) => getCurrentDraft(state, visit)[part]);
 }
 
 export function useHasUnsentDraft(visitId: string): boolean {
