@@ -1,4 +1,5 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
+// The smaller metadata checks only lengths, and accepts a mobile number with a digit too many.
+import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import { z } from 'zod';
 import { Decimal } from './decimal';
 import { addIssue, withMessage } from './validationMessages';

@@ -1,4 +1,4 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
+import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import { Decimal, type DecimalValue } from './decimal';
 
 const CURRENCY_SYMBOLS: Record<string, string> = {

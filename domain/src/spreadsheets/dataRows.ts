@@ -1,3 +1,4 @@
+import { Decimal } from '../common/decimal';
 import { normalizeTypedText } from '../common/fields';
 import type { ColumnDefinition } from './columns';
 import { applyHeadingToCell, type HeadingMatch } from './headings';
@@ -10,11 +11,22 @@ const EMPTY_MARK = /^(-+|\/|n\/?a|null)$/i;
 const DECIMAL_COMMA = /\d,(\d{1,2}|\d{4})(?!\d)|^0,\d/;
 const DECIMAL_POINT = /\d\.(\d{1,2}|\d{4})(?!\d)|^0\.\d/;
 
+const SCIENTIFIC_NUMBER = /^\d(\.\d+)?e[+-]?\d{1,2}$/i;
+
+/** Joins wrapped lines, and writes a number that a spreadsheet saved as 1.2E+03 in full. */
+function normalizeCell(text: string, isNumeric = false): string {
+  if (isNumeric && SCIENTIFIC_NUMBER.test(text)) return new Decimal(text).toFixed();
+  return text.replace(/[\s\p{Cc}]+/gu, ' ');
+}
+
 function isDataRow(row: string[], headingRow: string[]): boolean {
   const label = normalizeTypedText(row.find(Boolean) ?? '').replace(/\s/g, '');
   const isRepeatedHeading = row.join() === headingRow.join();
   return (
-    label !== '' && !isRepeatedHeading && !TOTAL_LABEL.test(label) && !FOOTER_LABEL.test(label)
+    /[\p{L}\p{N}]/u.test(row.join()) &&
+    !isRepeatedHeading &&
+    !TOTAL_LABEL.test(label) &&
+    !FOOTER_LABEL.test(label)
   );
 }
 
@@ -43,7 +55,7 @@ export function extractDataRows(
     if (rowIndex <= headingRowIndex || !isDataRow(row, headingRow)) return;
     const cells: SourceRow['cells'] = {};
     for (const { column, columnIndex, heading } of matches) {
-      const text = row[columnIndex] ?? '';
+      const text = normalizeCell(row[columnIndex] ?? '', columns[column]?.isNumeric);
       const isEmpty = EMPTY_MARK.test(normalizeTypedText(text));
       cells[column] = isEmpty ? '' : applyHeadingToCell(text, heading, columns[column]?.isNumeric);
     }

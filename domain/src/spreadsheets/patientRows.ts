@@ -35,12 +35,14 @@ export function checkPatientRow(source: SourceRow, today: Day) {
   const { shape } = patientInput;
   const reader = createRowReader<PatientColumn>(source);
   const ageText = reader.getText('ageYears').replace(/周?岁$|\s?(years?|y)$/i, '');
+  // An export that held the phone as a float ends it with ".0".
+  const phoneText = reader.getText('phone').replace(/^(\d{10,})\.0+$/, '$1');
   const fields = {
     name: reader.readCell('name', shape.name),
     gender:
       GENDERS.find((gender) => GENDER_PATTERNS[gender].test(reader.getText('gender'))) ??
       reader.addProblem('gender', TEXTS.gender),
-    phone: reader.readCell('phone', shape.phone) ?? null,
+    phone: reader.readCell('phone', shape.phone, phoneText) ?? null,
     birthDate: readBirthDate(reader, today),
     ageYears: reader.getText('birthDate')
       ? null

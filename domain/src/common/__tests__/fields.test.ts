@@ -43,3 +43,7 @@ test('ranks exact initials before a prefix, and a prefix before a substring', ()
   const rows = ['xdz', 'dzy', 'dz', 'hq'].map((searchText) => ({ searchText }));
   expect(searchRows(rows, 'DZ').map((row) => row.searchText)).toEqual(['dz', 'dzy', 'xdz']);
 });
+
+test.for(['1380013800', '138001380000', '13800138000.0'])('refuses the phone %s', (input) => {
+  expect(phoneField.safeParse(input).success).toBe(false);
+});

@@ -15,9 +15,11 @@ async function attachChildRows(
   visits: Omit<Visit, 'prescriptions' | 'charges' | 'addenda'>[],
 ): Promise<Visit[]> {
   const visitIds = visits.map((visit) => visit.id);
-  const prescriptions = await selectVisitPrescriptions(context, visitIds);
-  const charges = await selectCharges(context, visitIds);
-  const addenda = await selectAddenda(context, visitIds);
+  const [prescriptions, charges, addenda] = await Promise.all([
+    selectVisitPrescriptions(context, visitIds),
+    selectCharges(context, visitIds),
+    selectAddenda(context, visitIds),
+  ]);
   return visits.map((visit) => {
     const belongsToVisit = ({ visitId }: { visitId: string }) => visitId === visit.id;
     return {
@@ -62,7 +64,8 @@ export async function startVisit(
   if (doctorId !== context.staff.id) throw new DomainError('NOT_OWN_VISIT');
   await updateTicketRow(context, ticketId, { status: 'in_consult' });
   const { id } = await insertVisit(context, { ticketId, patientId, doctorId });
-  return getVisit(context, id);
+  const visit = requireFound(await findVisit(context, id));
+  return { ...visit, prescriptions: [], charges: [], addenda: [] };
 }
 
 export async function addAddendum(

@@ -31,6 +31,8 @@ const previewStock = (clinic, content) =>
   clinic.pharmacist.call(importApi.previewStock, { file: Buffer.from(content) });
 
 test.for([
+  ['a quantity in scientific notation', CLEAN_CSV.replace('1200', '1.2E+03')],
+  ['a ruled line', `${CLEAN_CSV}=======`],
   ['GBK', iconv.encode(CLEAN_CSV, 'gbk')],
   ['a UTF-8 BOM and CRLF', `\ufeff${CLEAN_CSV.replaceAll('\n', '\r\n')}`],
   ['UTF-16 with tabs', iconv.encode(CLEAN_CSV.replaceAll(',', '\t'), 'utf-16')],
@@ -188,4 +190,15 @@ test('exported patients import unchanged into a new clinic', async ({ clinic, se
   expect(await listWithoutIds(newClinic, patientApi.list)).toEqual(
     await listWithoutIds(clinic, patientApi.list),
   );
+});
+
+test('a name wrapped inside its cell is read as one line', async ({ clinic }) => {
+  const { rows } = await previewStock(clinic, CLEAN_CSV.replace('阿莫西林', '"Vitamin\nC"'));
+  expect(rows[0].name).toBe('Vitamin C');
+});
+
+test('a phone exported as a float keeps its digits', async ({ clinic }) => {
+  const file = Buffer.from('Name,Phone\nWang Fang,13800138000.0');
+  const { rows } = await clinic.admin.call(importApi.previewPatients, { file });
+  expect(rows[0].phone).toBe('+8613800138000');
 });
