@@ -19,7 +19,7 @@ export function pickCyclic<Value>(values: readonly Value[], index: number): Valu
 export function buildPrescription({ itemsByName }: DemoClinic, { formulaName, lines }: DemoCase) {
   return prescriptionInput.parse({
     ...(formulaName
-      ? { type: 'herbal', packets: 7, usage: 'One a day, morning and evening' }
+      ? { type: 'herbal', packets: 7, usage: 'One a day, in two parts' }
       : { type: 'western' }),
     lines: lines.map(([name, dose, usage, timesPerDay, days]) => {
       const { id: itemId, unit } = requireFound(itemsByName.get(name));

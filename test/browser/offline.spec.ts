@@ -134,3 +134,18 @@ test('a screen that throws shows a way back', async ({ openApp, clinic }) => {
   await app.tap('Go to the dashboard');
   await expect(app.getByName('heading', /Chen Hui/)).toBeVisible();
 });
+
+test('a search made offline finds the patients that the device has loaded', async ({
+  openApp,
+  clinic,
+}) => {
+  await createPatient(clinic, { name: 'Qian Wei' });
+  await createPatient(clinic, { name: 'Han Xue' });
+  const app = await openApp(clinic.desk, '/patients');
+  await expect(app.getText('Han Xue')).toBeVisible();
+  await blockApi(app);
+  await app.fillFields({ 'Name, pinyin, phone or number': 'qian' });
+  await expect(app.getText(/^Offline/)).toBeVisible();
+  await expect(app.getText('Han Xue')).toBeHidden();
+  await expect(app.getText('Qian Wei')).toBeVisible();
+});

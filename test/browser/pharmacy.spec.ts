@@ -91,7 +91,7 @@ test('all expired stock is written off at once', async ({ openApp, clinic }) => 
 
 test('an import is previewed, fixed and confirmed', async ({ openApp, clinic }) => {
   const csv =
-    '药品名称,单位,批号,有效期至,数量\n阿莫西林,粒,A1,9/10/2027,24\n布洛芬,粒,B1,2028.05,很多';
+    '药品名称,单位,批号,有效期至,数量,进价\n阿莫西林,粒,A1,9/10/2027,24,0.3\n布洛芬,粒,B1,2028.05,很多,0.5';
   const app = await openApp(clinic.pharmacist, '/pharmacy/import');
   app.page.once('filechooser', (chooser) =>
     chooser.setFiles({ name: 'note.csv', mimeType: 'text/csv', buffer: Buffer.from(csv) }),
@@ -115,10 +115,25 @@ test('an import is previewed, fixed and confirmed', async ({ openApp, clinic }) 
 
 for (const tab of ['inventory', 'expiry', 'movements']) {
   test(`the ${tab} export keeps a formula-like name as text`, async ({ openApp, clinic }) => {
-    await createItem(clinic, { name: '=1+1', stock: 7 });
+    const item = await createItem(clinic, { name: '=1+1' });
+    await receiveBatch(clinic, item, { qty: 7, expiry: clinic.getDay(30) });
     const app = await openApp(clinic.pharmacist, `/pharmacy?tab=${tab}`);
     const [download] = await Promise.all([app.page.waitForEvent('download'), app.tap('Export')]);
     const [, firstRow] = await readSheet(await download.path());
     expect(firstRow).toEqual(expect.arrayContaining(['=1+1', 7]));
   });
 }
+
+test('one fix fills the missing expiry of every row', async ({ openApp, clinic }) => {
+  const app = await openApp(clinic.pharmacist, '/pharmacy/import');
+  const fileChooser = app.page.waitForEvent('filechooser');
+  await app.tap('Choose file');
+  const buffer = Buffer.from('品名,单位,批号,数量,含税单价\n当归,kg,A1,2,90\n黄芪,kg,A2,3,60');
+  await (await fileChooser).setFiles({ name: 'herbs.csv', mimeType: 'text/csv', buffer });
+  await app.tap('Fix');
+  await app.fillFields({ Expiry: '2029.05' });
+  await app.choose('checkbox', 'Also fix the other row with this problem');
+  await app.tap('Save');
+  await app.tap('Import 2 rows');
+  await expect(app.getText('2 rows imported.')).toBeVisible();
+});

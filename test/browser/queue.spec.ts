@@ -1,3 +1,4 @@
+import { displayApi } from '@loquat/domain/queue/display.api';
 import { ticketApi } from '@loquat/domain/queue/ticket.api';
 import { createPatient, createTicket } from '../support/factories';
 import { expect, test } from './fixtures';
@@ -52,4 +53,19 @@ test('the display runs signed out, masks names and speaks each number', async ({
     .poll(() => app.page.evaluate(() => globalThis.spokenTexts))
     .toEqual(['Number 1, please see Doctor Lin Tao.']);
   expect((await clinic.desk.send(ticketApi.list)).status).toBe(401);
+});
+
+test("the display shows each of five doctors' numbers without scrolling", async ({
+  openApp,
+  clinic,
+}) => {
+  for (const name of ['A', 'B', 'C', 'D', 'E']) {
+    const { id } = await createTicket(clinic, { doctor: await clinic.addStaff('doctor', name) });
+    await clinic.desk.call(ticketApi.call, { id });
+  }
+  const display = await openApp(
+    null,
+    `/display/${(await clinic.desk.call(displayApi.getLink)).key}`,
+  );
+  await expect(display.getText(/^5$/)).toBeInViewport({ ratio: 1 });
 });

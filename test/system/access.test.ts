@@ -78,7 +78,11 @@ test.for([
     prescriptions: [
       {
         type: 'western',
-        lines: [buildLine(await createItem(clinic), 1, { usage: 'secret-prescription' })],
+        lines: [
+          buildLine(await createItem(clinic, { name: 'Ibuprofen' }), 1, {
+            usage: 'secret-prescription',
+          }),
+        ],
       },
     ],
   });

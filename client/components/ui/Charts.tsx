@@ -30,6 +30,7 @@ function useAxisProps(values: number[]) {
     noOfSections: SECTION_COUNT,
     yAxisLabelWidth: AXIS_WIDTH,
     yAxisThickness: 0,
+    formatYLabel: (label: string) => String(Number(label)),
     xAxisColor: colors.divider,
     rulesColor: colors.divider,
     rulesType: 'solid',

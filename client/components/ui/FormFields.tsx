@@ -50,20 +50,21 @@ export function FormNumber<Values extends FieldValues>(props: Bound<Values, Text
   return <FormText inputMode="decimal" {...SELECT_ON_FOCUS} {...props} />;
 }
 
+function useBoundProps<Values extends FieldValues>({ control, name }: Bound<Values>) {
+  const { field, fieldState } = useController({ control, name });
+  return {
+    value: String(field.value ?? ''),
+    onChange: field.onChange,
+    error: fieldState.error?.message,
+  };
+}
+
 export function FormDate<Values extends FieldValues>({
   control,
   name,
   ...props
 }: Bound<Values, FieldProps>) {
-  const { field, fieldState } = useController({ control, name });
-  return (
-    <DateField
-      value={field.value ?? ''}
-      onChange={field.onChange}
-      error={fieldState.error?.message}
-      {...props}
-    />
-  );
+  return <DateField {...useBoundProps({ control, name })} {...props} />;
 }
 
 export function FormSelect<Values extends FieldValues>({
@@ -71,15 +72,7 @@ export function FormSelect<Values extends FieldValues>({
   name,
   ...props
 }: Bound<Values, SelectFieldProps>) {
-  const { field, fieldState } = useController({ control, name });
-  return (
-    <SelectField
-      value={field.value ?? ''}
-      onChange={field.onChange}
-      error={fieldState.error?.message}
-      {...props}
-    />
-  );
+  return <SelectField {...useBoundProps({ control, name })} {...props} />;
 }
 
 export function FormSwitch<Values extends FieldValues>({

@@ -43,7 +43,11 @@ export function StatCard({ label, value, icon, tone, onPress, children }: StatCa
     <Pressable
       role="button"
       onPress={onPress}
-      style={({ pressed }) => [styles.slot, pressed && styles.pressed]}
+      style={({ pressed }) => [
+        styles.slot,
+        typeof value !== 'string' && styles.countSlot,
+        pressed && styles.pressed,
+      ]}
     >
       {card}
     </Pressable>
@@ -51,7 +55,8 @@ export function StatCard({ label, value, icon, tone, onPress, children }: StatCa
 }
 
 const styles = StyleSheet.create({
-  slot: { flexGrow: 1, flexBasis: 150 },
+  slot: { flexGrow: 1, flexBasis: 165 },
+  countSlot: { flexBasis: 120 },
   card: { flexGrow: 1, gap: SPACE.sm, padding: SPACE.lg },
   pressed: { opacity: 0.7 },
 });

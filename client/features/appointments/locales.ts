@@ -3,6 +3,11 @@ import { defineStrings } from '@/shared/i18n/i18n';
 export const SCHEDULE_STRINGS = {
   weeklyHours: { en: 'Weekly hours', zh: '每周出诊时间' },
   slotMinutes: { en: 'Slot length in minutes', zh: '每号时长（分钟）' },
+  stillBooked: {
+    en: 'Still booked: {{bookings}}. Reschedule or cancel them.',
+    zh: '仍有预约：{{bookings}}。请改期或取消。',
+  },
+  reason: { en: 'Reason', zh: '就诊原因' },
   daysOff: { en: 'Days off', zh: '停诊日' },
   isPublic: { en: 'Hours are public', zh: '公开出诊时间' },
 };
@@ -26,7 +31,7 @@ export const useAppointmentStrings = defineStrings('appointments', {
   cancelled: { en: 'Cancelled', zh: '已取消' },
   no_show: { en: 'No-show', zh: '未到诊' },
   channel: { en: 'from the channel', zh: '来自消息平台' },
-  storefront: { en: 'from the storefront', zh: '来自线上诊所' },
+  storefront: { en: 'from the storefront', zh: '来自诊所主页' },
   confirm: { en: 'Confirm', zh: '确认' },
   markArrived: { en: 'Mark arrived', zh: '到诊' },
   reschedule: { en: 'Reschedule', zh: '改期' },

@@ -4,7 +4,7 @@ export const useChannelStrings = defineStrings('channel', {
   enabled: { en: 'Take bookings from a messaging account', zh: '接受来自消息平台的预约' },
   enabledHint: {
     en: 'Requests appear under Appointments, whether or not the storefront is published.',
-    zh: '预约申请会显示在“预约”中，与线上诊所是否发布无关。',
+    zh: '预约申请会显示在“预约”中，与诊所主页是否发布无关。',
   },
   bookingLink: { en: 'Booking link', zh: '预约链接' },
   bookingLinkHint: {

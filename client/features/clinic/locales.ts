@@ -23,6 +23,7 @@ export const CLINIC_STRINGS = {
   channel: { en: 'Booking channel', zh: '预约渠道' },
   history: { en: 'History', zh: '操作记录' },
   profile: { en: 'Clinic profile', zh: '诊所资料' },
+  timeZoneHint: { en: 'Such as Asia/Shanghai.', zh: '北京时间请填 Asia/Shanghai。' },
   timeZone: { en: 'Time zone', zh: '时区' },
   currency: { en: 'Currency', zh: '货币' },
   stockWarnings: { en: 'Stock warnings', zh: '库存提醒' },
@@ -32,7 +33,7 @@ export const CLINIC_STRINGS = {
     zh: '开方时，库存不够则提醒医生。',
   },
   expiryWarnDays: { en: 'Expiry warning days', zh: '效期提醒天数' },
-  defaultReorderLevel: { en: 'Default reorder level', zh: '默认补货线' },
+  defaultReorderLevel: { en: 'Default reorder level', zh: '默认库存下限' },
 };
 
 export const useClinicStrings = defineStrings('clinic', CLINIC_STRINGS);

@@ -1,4 +1,6 @@
 import { formatDay, getWeekdayName } from '@loquat/domain/common/dayFormats';
+import { Decimal } from '@loquat/domain/common/decimal';
+import { formatPhone } from '@loquat/domain/common/formatting';
 import type { Language } from '@loquat/domain/common/language';
 import type { HistoryEntry } from '@loquat/domain/history/history.api';
 import { HISTORY_TERMS } from './locales';
@@ -33,6 +35,8 @@ function formatValue(field: string, value: unknown, language: Language): string 
     return describeChanges({ before: null, after: { ...value } }, language).join('; ') || '–';
   }
   const text = typeof value === 'string' ? value : JSON.stringify(value);
+  if (field === 'phone') return formatPhone(text);
+  if (field === 'total') return new Decimal(text).toFixed(2);
   if (field.endsWith('At')) return formatDay(text, language, 'dateTime');
   const isEnumerated = typeof value === 'boolean' || ENUM_FIELDS.has(field);
   return (isEnumerated && HISTORY_TERMS[text]?.[language]) || text;

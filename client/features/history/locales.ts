@@ -53,6 +53,7 @@ export const HISTORY_TERMS: Record<string, LocalizedText | undefined> = {
   channelEnabled: { en: 'Booking channel', zh: '预约渠道' },
   mergedIntoId: { en: 'Merged into another record', zh: '已并入另一份档案' },
   userId: { en: 'Joined the clinic', zh: '已加入诊所' },
+  name: { en: 'Name', zh: '名称' },
   templateId: { en: 'Template chosen', zh: '已选择模板' },
   channelOpenId: { en: 'Linked to the messaging account', zh: '已关联消息平台账号' },
 };

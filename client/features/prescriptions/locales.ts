@@ -27,7 +27,7 @@ export const COMMON_USAGES = {
   },
   herbal: {
     en: [
-      'One a day, morning and evening',
+      'One a day, in two parts',
       'One a day, in three parts',
       'Steep and drink as tea',
       'Decoct and use as a wash',
@@ -75,7 +75,7 @@ export const usePrescriptionStrings = defineStrings('prescriptions', {
   shortBy: { en: 'Short by {{quantity}}', zh: '库存缺 {{quantity}}' },
   itemGone: {
     en: 'Deleted or changed in the inventory. Remove this line.',
-    zh: '该品项已删除或已更改单位，请移除此行。',
+    zh: '该品种已删除或已更改单位，请移除此行。',
   },
   fixLine: { en: 'Check the line for {{name}}.', zh: '请检查“{{name}}”这一行。' },
   formulas: { en: 'Formulas', zh: '协定方' },
@@ -149,6 +149,7 @@ export const usePrescriptionStrings = defineStrings('prescriptions', {
     zh: '已带离诊所的药品不得退回库存。',
   },
   courseEnds: { en: 'course ends {{day}}', zh: '疗程至 {{day}}' },
+  replaced: { en: 'Replaced by the doctor', zh: '医生已重开' },
   itemDeleted: { en: '{{text}} was deleted from the inventory', zh: '{{text}}已从库存中删除' },
   patientDeleted: { en: 'The patient was deleted', zh: '患者已删除' },
   sentBackFor: { en: 'Sent back for {{name}}: {{reason}}', zh: '{{name}}的处方被退回：{{reason}}' },

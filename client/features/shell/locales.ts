@@ -8,7 +8,7 @@ export const useShellStrings = defineStrings('shell', {
   followUps: { en: 'Follow-ups', zh: '随访' },
   dispense: { en: 'Dispense', zh: '发药' },
   pharmacy: { en: 'Pharmacy', zh: '药房' },
-  storefront: { en: 'Storefront', zh: '线上诊所' },
+  storefront: { en: 'Storefront', zh: '诊所主页' },
   reports: { en: 'Reports', zh: '统计报表' },
   learning: { en: 'Learning', zh: '学习' },
   settings: { en: 'Settings', zh: '设置' },

@@ -1,7 +1,7 @@
 import { defineStrings } from '@/shared/i18n/i18n';
 
 export const STOREFRONT_STRINGS = {
-  storefront: { en: 'Storefront', zh: '线上诊所' },
+  storefront: { en: 'Storefront', zh: '诊所主页' },
   publish: { en: 'Publish', zh: '发布' },
   publishHint: {
     en: 'Anyone with the link can see the page and request an appointment.',
@@ -18,7 +18,7 @@ export const STOREFRONT_STRINGS = {
   addService: { en: 'Add service', zh: '添加项目' },
   title: { en: 'Title', zh: '名称' },
   price: { en: 'Price', zh: '价格' },
-  showPublicly: { en: 'Show on the storefront', zh: '在线上诊所展示' },
+  showPublicly: { en: 'Show on the storefront', zh: '在诊所主页展示' },
   deleteHint: { en: 'Past charges keep their title and price.', zh: '既往收费记录不受影响。' },
   publicHours: { en: "Public doctors' hours", zh: '公开的出诊时间' },
   hours: { en: 'Hours', zh: '排班' },

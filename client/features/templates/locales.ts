@@ -7,6 +7,7 @@ export const TEMPLATE_STRINGS = {
     zh: '决定处方前记和病历包含的项目。',
   },
   preview: { en: 'Preview', zh: '预览' },
+  adaptedName: { en: '{{name}} (ours)', zh: '{{name}}（本诊所）' },
   adapt: { en: 'Adapt for this clinic', zh: '按本诊所需要调整' },
   templateName: { en: 'Template name', zh: '模板名称' },
   paperSize: { en: 'Paper size', zh: '纸张' },

@@ -9,7 +9,7 @@ export const useVisitStrings = defineStrings('visits', {
   services: { en: 'Services', zh: '诊疗项目' },
   noServices: {
     en: 'An admin adds services under Storefront.',
-    zh: '管理员可在“线上诊所”中添加诊疗项目。',
+    zh: '管理员可在“诊所主页”中添加诊疗项目。',
   },
   serviceGone: { en: 'No longer offered', zh: '该项目已删除' },
   earlierVisits: { en: 'Earlier visits', zh: '既往就诊' },
@@ -31,6 +31,15 @@ export const useVisitStrings = defineStrings('visits', {
   followUp: { en: 'Follow-up', zh: '随访' },
   followUpReason: { en: 'Check on progress', zh: '了解恢复情况' },
   followUpPlanned: { en: 'Follow-up planned for {{day}}.', zh: '已安排 {{day}} 随访。' },
+  editPatient: { en: 'Edit allergies and profile', zh: '修改过敏史和档案' },
+  openPatient: { en: 'Open patient', zh: '查看患者' },
+  abandon: { en: 'Cancel consultation', zh: '取消接诊' },
+  abandonHint: {
+    en: 'If nothing has been written, the patient goes back to waiting. If the doctor has left the clinic, the visit is closed with what they wrote.',
+    zh: '尚未填写内容时，患者回到候诊队列。如医生已离职，则保留已写内容并结束就诊。',
+  },
+  alreadyRepeated: { en: 'These items are already in this visit.', zh: '本次就诊已包含这些药品。' },
+  fixVitals: { en: 'Check the vital signs.', zh: '请检查生命体征。' },
   addendum: { en: 'Addendum', zh: '补充记录' },
   addAddendum: { en: 'Add addendum', zh: '添加补充记录' },
   addendumHint: {

@@ -2,7 +2,7 @@ import type { Endpoint, EndpointInput, EndpointOutput } from '@loquat/domain/com
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useRef } from 'react';
-import { showFailureToast } from '../toast';
+import { hideToast, showFailureToast } from '../toast';
 import { callApi } from './callApi';
 import { queryClient } from './queryClient';
 
@@ -28,6 +28,7 @@ export function useApiMutation<E extends Endpoint>(endpoint: E, fixedIdempotency
 
   /** Reports a failure in a toast, with Retry where that can help. */
   function run(input: EndpointInput<E>, onSuccess?: OnSuccess): void {
+    hideToast();
     mutateAsync(input).then(onSuccess, (failure) =>
       showFailureToast(failure, () => run(input, onSuccess)),
     );

@@ -12,6 +12,7 @@ import type { z } from 'zod';
 import { toRequestFailure } from '../api/RequestFailure';
 import { useApiMutation } from '../api/useApiMutation';
 import { useLanguage } from '../i18n/i18n';
+import { useStoredFormValues } from './useStoredFormValues';
 
 interface ApiFormOptions<E extends Endpoint, Values extends FieldValues> {
   defaultValues: DefaultValues<Values>;
@@ -21,6 +22,8 @@ interface ApiFormOptions<E extends Endpoint, Values extends FieldValues> {
   toInput?: (values: Values) => EndpointInput<E>;
   onSuccess?: (output: EndpointOutput<E>, values: Values) => void;
   idempotencyKey?: string;
+  /** If set, unsaved values survive leaving the screen and a restart. */
+  storageName?: string;
 }
 
 type ObjectEndpoint = Endpoint & { input: z.ZodType<unknown, FieldValues> };
@@ -43,6 +46,8 @@ export function useApiForm<E extends ObjectEndpoint>(
     defaultValues: options.defaultValues,
     resolver: (values, ...rest) => validate({ ...values, ...options.externalValues }, ...rest),
   });
+
+  useStoredFormValues(form, options.storageName);
 
   const submit = form.handleSubmit(async (values) => {
     try {

@@ -27,7 +27,8 @@ async function sendEntry(entry: OutboxEntry): Promise<void> {
 
   const { id } = entry.input;
   const { userId } = useOutboxStore.getState();
-  const { outcome, ...saved } = await callApi(visitApi.saveDraft, entry.input);
+  const ageMs = Math.max(0, Date.now() - entry.queuedAt);
+  const { outcome, ...saved } = await callApi(visitApi.saveDraft, { ...entry.input, ageMs });
   if (userId !== useOutboxStore.getState().userId) return;
   useOutboxStore.setState(({ savedDrafts }) => ({ savedDrafts: { ...savedDrafts, [id]: saved } }));
   const queryKey = getQueryKey(visitApi.get, { id });

@@ -16,7 +16,7 @@ export type OutboxEntry = {
   refusal?: LocalizedText;
 } & (
   | { kind: 'note'; input: ParsedInput<typeof patientApi.addNote>; isBeingTyped?: boolean }
-  | { kind: 'draft'; input: ParsedInput<typeof visitApi.saveDraft> }
+  | { kind: 'draft'; input: Omit<ParsedInput<typeof visitApi.saveDraft>, 'ageMs'> }
 );
 
 interface OutboxState {

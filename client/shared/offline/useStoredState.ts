@@ -5,20 +5,20 @@ import { SESSION_KEY_PREFIX } from '../session/sessionStore';
 /** State that survives a restart and is deleted at sign-out. Undefined while it loads. */
 export function useStoredState<Value>(name: string) {
   const storageKey = SESSION_KEY_PREFIX + name;
-  const [value, setValue] = useState<Value | null>();
+  const [loaded, setLoaded] = useState<{ storageKey: string; value: Value | null }>();
 
   useEffect(() => {
     void AsyncStorage.getItem(storageKey).then((json) =>
-      setValue(JSON.parse(json ?? 'null') as Value | null),
+      setLoaded({ storageKey, value: JSON.parse(json ?? 'null') as Value | null }),
     );
   }, [storageKey]);
 
   const storeValue = useCallback(
     (nextValue: Value | null) => {
-      setValue(nextValue);
+      setLoaded({ storageKey, value: nextValue });
       void AsyncStorage.setItem(storageKey, JSON.stringify(nextValue));
     },
     [storageKey],
   );
-  return [value, storeValue] as const;
+  return [loaded?.storageKey === storageKey ? loaded.value : undefined, storeValue] as const;
 }

@@ -11,16 +11,21 @@ function rankMatch(searchText: string, term: string): number {
   return tokens.some((token) => token.startsWith(term)) ? 1 : 2;
 }
 
-/** Returns exact matches first, then prefix matches, then substring matches. */
+/** Returns exact matches first, then prefix matches, then substring matches. `isPreferred` breaks ties. */
 export function searchRows<Row extends { searchText: string }>(
   rows: readonly Row[],
   query: string,
+  isPreferred: (row: Row) => boolean = () => true,
 ): Row[] {
   const term = normalizeSearchTerm(query);
   if (!term) return [];
   return rows
     .filter((row) => row.searchText.includes(term))
-    .map((row) => ({ row, rank: rankMatch(row.searchText, term) }))
-    .sort((left, right) => left.rank - right.rank)
+    .map((row) => ({
+      row,
+      rank: rankMatch(row.searchText, term),
+      preference: Number(isPreferred(row)),
+    }))
+    .sort((left, right) => left.rank - right.rank || right.preference - left.preference)
     .map(({ row }) => row);
 }

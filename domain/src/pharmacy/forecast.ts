@@ -3,7 +3,7 @@ import { Decimal } from '../common/decimal';
 import { compareAllocationOrder, isUsable, type StockBatch } from './allocation';
 
 export const USAGE_WINDOW_DAYS = 90;
-const MIN_USAGE_WINDOW_DAYS = 14;
+export const MIN_USAGE_WINDOW_DAYS = 14;
 
 /** `usedQty` is the net use in the window. A newer item is averaged over its own lifetime. */
 export function calculateDailyUse(usedQty: string, firstReceivedOn: Day, today: Day): Decimal {

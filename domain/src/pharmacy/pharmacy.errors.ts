@@ -23,7 +23,7 @@ export const pharmacyErrors = {
     status: 409,
     text: {
       en: 'This item still has stock. Write it off first.',
-      zh: '该品项仍有库存，请先报损。',
+      zh: '该品种仍有库存，请先报损。',
     },
   },
   ITEM_UNIT_FIXED: {

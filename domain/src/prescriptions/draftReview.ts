@@ -6,7 +6,7 @@ import type { LineDraft, PrescriptionDraft } from '../visits/draft';
 import { lineInput, prescriptionInput } from './prescription.schema';
 import { calculateLineQuantity } from './quantity';
 import { findSafetyWarnings, type SafetyWarning } from './safetyWarnings';
-import { findDuplicateHerbs, findShortages } from './warnings';
+import { findDuplicateHerbs, findRepeatedItems, findShortages } from './warnings';
 
 export interface LineReview {
   line: LineDraft;
@@ -75,8 +75,11 @@ export function reviewPrescriptionDrafts(
   );
   const shortages = findShortages(lowStockWarn ? allLines : [], itemsById);
 
+  const westernLines = drafts.flatMap(({ type, lines }) => (type === 'western' ? lines : []));
+  const repeatedMedicines = findRepeatedItems(westernLines);
+
   return priced.map(({ draft, lines }) => {
-    const duplicates = findDuplicateHerbs(draft);
+    const duplicates = draft.type === 'western' ? repeatedMedicines : findDuplicateHerbs(draft);
     const knownLines = lines.flatMap(({ item, dose }) => (item ? { item, dose } : []));
     const warnings = findSafetyWarnings(
       { type: draft.type, lines: knownLines },
@@ -89,7 +92,7 @@ export function reviewPrescriptionDrafts(
       total: sumAmounts(lines.map((line) => line.amount)),
       lines: lines.map((line) => ({
         ...line,
-        isDuplicate: duplicates.has(line.itemId),
+        isDuplicate: duplicates.has(line.itemId) || existingItemIds.includes(line.itemId),
         shortage: shortages.get(line.itemId),
         warnings: warnings.filter(({ itemId }) => itemId === line.itemId),
       })),

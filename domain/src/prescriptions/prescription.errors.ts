@@ -5,11 +5,11 @@ export const prescriptionErrors = {
     status: 409,
     text: { en: 'This prescription is no longer waiting.', zh: '该处方已不在待发药状态。' },
   },
-  PRESCRIPTION_NOT_SENT_BACK: {
+  PRESCRIPTION_NOT_REPLACEABLE: {
     status: 409,
     text: {
-      en: 'This prescription was already reissued or dismissed.',
-      zh: '该处方已重开或忽略。',
+      en: 'This prescription was already dispensed, reissued or dismissed.',
+      zh: '该处方已发药、重开或忽略。',
     },
   },
   PICK_LIST_CHANGED: {

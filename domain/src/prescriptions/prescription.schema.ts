@@ -40,7 +40,7 @@ export type PrescriptionInput = z.output<typeof prescriptionInput>;
 export const confirmedWarningsField = z.array(textField(100)).max(1000).default([]);
 
 const cancellationSchema = z.object({
-  cause: z.enum(['staff', 'itemDeleted', 'patientDeleted']),
+  cause: z.enum(['staff', 'replaced', 'itemDeleted', 'patientDeleted']),
   /** The staff member's reason, or the deleted item's name. */
   text: z.string(),
 });

@@ -7,8 +7,11 @@ export function findDuplicateHerbs(prescription: {
   type: PrescriptionType;
   lines: readonly { itemId: string }[];
 }): Set<string> {
-  if (prescription.type !== 'herbal') return new Set();
-  const itemIds = prescription.lines.map((line) => line.itemId);
+  return findRepeatedItems(prescription.type === 'herbal' ? prescription.lines : []);
+}
+
+export function findRepeatedItems(lines: readonly { itemId: string }[]): Set<string> {
+  const itemIds = lines.map((line) => line.itemId);
   return new Set(itemIds.filter((itemId, index) => itemIds.indexOf(itemId) !== index));
 }
 

@@ -8,6 +8,7 @@ import { itemInput } from '../pharmacy/item.api';
 import { convertPacksToUnits } from '../pharmacy/packs';
 import type { StockColumn } from './columns';
 import { createItemResolver, type ImportItem } from './importedItems';
+import { readPackContents } from './packContents';
 import { createRowReader, type RowReader } from './rowReader';
 import type { SourceRow, StockRow } from './spreadsheet.api';
 import { getUnitFactor, normalizeUnit, splitNumberAndUnit } from './units';
@@ -26,6 +27,14 @@ const TEXTS = {
   },
   noCost: { en: 'No cost given: recorded as 0.', zh: '未填进价，按 0 记录。' },
   noPrice: { en: 'No selling price given: the cost is used.', zh: '未填售价，暂按进价。' },
+  priceRequired: {
+    en: 'A new item needs a selling price or a cost.',
+    zh: '新品种须填写售价或进价。',
+  },
+  firstOfMonth: {
+    en: 'Expires on the 1st. If the label gives only a month, write it as 2028.05.',
+    zh: '有效期为当月 1 日。如包装上只有年月，请改写为 2028.05 的格式。',
+  },
   expired: { en: 'Already expired.', zh: '已过期。' },
 };
 
@@ -43,6 +52,8 @@ function readNumber(
 }
 
 function readUnitFactor(reader: StockReader, item: ImportItem, rowUnit: string): string | null {
+  const contents = readPackContents(reader.getText('strength'), rowUnit);
+  if (contents?.unit === normalizeUnit(item.unit)) return contents.packSize;
   const choices = [item.unit, item.packName].filter(Boolean);
   return (
     getUnitFactor(rowUnit, item) ??
@@ -65,6 +76,8 @@ function readBatchLabel(reader: StockReader, today: Day) {
     : reader.readCell('batchNo', batchNoField);
   const expiry = reader.readCell('expiry', expiryField);
   if (expiry && isExpired(expiry, today)) reader.notices.push(TEXTS.expired);
+  // Excel stores a date typed as a month on that month's first day.
+  else if (expiry?.endsWith('-01')) reader.notices.push(TEXTS.firstOfMonth);
   if (!reader.getText('unitCost')) reader.notices.push(TEXTS.noCost);
   return { batchNo, expiry };
 }
@@ -100,7 +113,8 @@ export function checkStockRows(
 
     if (resolved?.isFirstMention) {
       const hasPrice = reader.getText('price') !== '';
-      if (!hasPrice) reader.notices.push(TEXTS.noPrice);
+      if (!hasPrice && unitCost === '0') reader.addProblem('price', TEXTS.priceRequired);
+      else if (!hasPrice) reader.notices.push(TEXTS.noPrice);
       resolved.item.price =
         (hasPrice ? readUnitPrice(reader, 'price', rowUnit, factor) : unitCost) ?? '0';
     }

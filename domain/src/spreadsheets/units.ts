@@ -2,8 +2,11 @@ import { normalizeTypedText } from '../common/fields';
 import type { ItemInput } from '../pharmacy/item.api';
 import { CURRENCY_MARK } from './headings';
 
-const GRAMS_PER_KILOGRAM = '1000';
-export const KILOGRAM_PACK = { unit: 'g', packName: 'kg', packSize: GRAMS_PER_KILOGRAM };
+export const GRAMS_PER_UNIT = new Map([
+  ['g', '1'],
+  ['斤', '500'],
+  ['kg', '1000'],
+]);
 
 export function normalizeUnit(unit: string): string {
   const singular = normalizeTypedText(unit)
@@ -22,7 +25,7 @@ export function getUnitFactor(
   if (!normalized) return item.packSize ? null : '1';
   if (normalized === normalizeUnit(item.unit)) return '1';
   if (normalized === normalizeUnit(item.packName ?? '')) return item.packSize ?? null;
-  return normalized === 'kg' && normalizeUnit(item.unit) === 'g' ? GRAMS_PER_KILOGRAM : null;
+  return normalizeUnit(item.unit) === 'g' ? (GRAMS_PER_UNIT.get(normalized) ?? null) : null;
 }
 
 /** Splits "10盒" or "¥12.5/kg" into its number and its unit. */

@@ -1,14 +1,13 @@
 import { z } from 'zod';
 import { idField, integerField } from '../common/fields';
-import type { Language } from '../common/language';
 import {
   MAX_LINE_COUNT,
   MAX_PRESCRIPTION_COUNT,
   PRESCRIPTION_TYPES,
 } from '../prescriptions/prescription.schema';
-import { RECORD_FIELDS, RECORD_LABELS } from '../templates/recordFields';
-import { listRecordEntries, MAX_RECORD_TEXT_LENGTH, type RecordTexts } from './record';
-import { formatVitals, VITAL_NAMES, type Vitals } from './vitals';
+import { RECORD_FIELDS } from '../templates/recordFields';
+import { MAX_RECORD_TEXT_LENGTH } from './record';
+import { VITAL_NAMES } from './vitals';
 
 export const MAX_CHARGE_COUNT = 50;
 
@@ -55,6 +54,24 @@ export const visitDraftSchema = z.object({
 });
 export type VisitDraft = z.infer<typeof visitDraftSchema>;
 
+export const EMPTY_DRAFT: VisitDraft = {
+  texts: {},
+  vitals: {},
+  prescriptions: [],
+  charges: [],
+  completedFollowUpIds: [],
+};
+
+/** The units in which the edits of two devices are merged. */
+export const DRAFT_PARTS = [
+  ...RECORD_FIELDS,
+  ...VITAL_NAMES,
+  'prescriptions',
+  'charges',
+  'completedFollowUpIds',
+] as const;
+export type DraftPart = (typeof DRAFT_PARTS)[number];
+
 export const draftVersionInput = z.object({
   /** Identifies one device's run of edits to a visit. */
   editorId: idField,
@@ -64,37 +81,3 @@ export const draftVersionInput = z.object({
   baseRevision: integerField(0, 1e9),
 });
 export type DraftVersion = z.output<typeof draftVersionInput>;
-
-interface KeptContent {
-  texts: RecordTexts;
-  vitals: Vitals;
-  prescriptions: readonly { lines: readonly { itemId: string; dose: string }[] }[];
-}
-
-const UNSENT_LINES_LABEL = { en: 'Drafted, not prescribed', zh: '草稿中未开出的药品' };
-
-/** Returns the content of `draft` that `kept` lacks, as the text of an addendum. */
-export function describeDisplacedContent(draft: VisitDraft, kept: KeptContent, language: Language) {
-  const texts = listRecordEntries(draft.texts)
-    .filter(({ field, text }) => kept.texts[field]?.trim() !== text)
-    .map(({ field, text }) => `${RECORD_LABELS[field][language]}: ${text}`);
-
-  const changedVitalNames = VITAL_NAMES.filter((name) => draft.vitals[name] !== kept.vitals[name]);
-  const vitals = Object.fromEntries(changedVitalNames.map((name) => [name, draft.vitals[name]]));
-
-  const keptLines = new Set(
-    kept.prescriptions.flatMap(({ lines }) => lines.map((line) => `${line.itemId}:${line.dose}`)),
-  );
-  const lines = draft.prescriptions
-    .flatMap((prescription) => prescription.lines)
-    .filter((line) => !keptLines.has(`${line.itemId}:${line.dose}`))
-    .map((line) => `${line.name} ${line.dose} ${line.unit}`)
-    .join(', ');
-
-  const paragraphs = [
-    ...texts,
-    formatVitals(vitals, language),
-    lines && `${UNSENT_LINES_LABEL[language]}: ${lines}`,
-  ];
-  return paragraphs.filter(Boolean).join('\n');
-}

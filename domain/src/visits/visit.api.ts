@@ -7,7 +7,7 @@ import {
   pageInput,
   pageOutput,
 } from '../common/endpoint';
-import { idField, positiveDecimalField, requiredTextField } from '../common/fields';
+import { idField, integerField, positiveDecimalField, requiredTextField } from '../common/fields';
 import { patientSummarySchema } from '../patients/patient.api';
 import {
   confirmedWarningsField,
@@ -15,7 +15,7 @@ import {
   prescriptionInput,
   prescriptionSchema,
 } from '../prescriptions/prescription.schema';
-import { draftVersionInput, MAX_CHARGE_COUNT, visitDraftSchema } from './draft';
+import { DRAFT_PARTS, draftVersionInput, MAX_CHARGE_COUNT, visitDraftSchema } from './draft';
 import { MAX_RECORD_TEXT_LENGTH, recordInput } from './record';
 import { VITAL_NAMES, vitalsInput } from './vitals';
 
@@ -123,12 +123,18 @@ export const visitApi = defineEndpoints({
   saveDraft: {
     method: 'put',
     path: '/visits/:id/draft',
-    summary: 'Save a draft. If another device changed or closed the visit, it becomes an addendum',
+    summary: 'Merge edits into the draft. Content that is displaced becomes an addendum',
     access: 'writeVisits',
     input: languageInput.extend({
       id: idField,
       version: draftVersionInput,
       draft: visitDraftSchema,
+      changedParts: z
+        .array(z.enum(DRAFT_PARTS))
+        .max(DRAFT_PARTS.length)
+        .default([...DRAFT_PARTS]),
+      /** The time since the last edit. A duration, because devices' clocks differ. */
+      ageMs: integerField(0, 1e12).default(0),
     }),
     output: savedDraftSchema.extend({ outcome: z.enum(['saved', 'superseded', 'conflict']) }),
   },
@@ -146,8 +152,18 @@ export const visitApi = defineEndpoints({
       confirmedWarnings: confirmedWarningsField,
       completedFollowUpIds: z.array(idField).max(100).default([]),
       draftVersion: draftVersionInput.optional(),
+      /** The allergy text that the doctor saw. Finish is refused if it has changed. */
+      shownAllergies: z.string().max(MAX_RECORD_TEXT_LENGTH).optional(),
     }),
     output: visitSchema,
+  },
+  abandon: {
+    method: 'post',
+    path: '/visits/:id/abandon',
+    summary: "Return an empty visit's patient to the queue, or close a former doctor's visit",
+    access: 'readVisits',
+    input: languageInput.extend({ id: idField }),
+    output: z.null(),
   },
   addAddendum: {
     method: 'post',

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { nullableField, positiveDecimalField } from '../common/fields';
 import type { Language } from '../common/language';
+import { withMessage } from '../common/validationMessages';
 
 export const VITALS = {
   systolic: { unit: 'mmHg', label: { en: 'Systolic', zh: '收缩压' } },
@@ -17,14 +18,19 @@ function vitalField(maxDecimalPlaces: number, maximum: number) {
   return nullableField(positiveDecimalField(maxDecimalPlaces, maximum)).optional();
 }
 
-export const vitalsInput = z.object({
-  systolic: vitalField(0, 350),
-  diastolic: vitalField(0, 250),
-  pulse: vitalField(0, 300),
-  temperature: vitalField(2, 45),
-  weight: vitalField(2, 500),
-  bloodSugar: vitalField(2, 60),
-});
+export const vitalsInput = z
+  .object({
+    systolic: vitalField(0, 350),
+    diastolic: vitalField(0, 250),
+    pulse: vitalField(0, 300),
+    temperature: vitalField(2, 45),
+    weight: vitalField(2, 500),
+    bloodSugar: vitalField(2, 60),
+  })
+  .refine(
+    ({ systolic, diastolic }) => !systolic || !diastolic || Number(diastolic) < Number(systolic),
+    withMessage({ en: 'Must be below the systolic.', zh: '须低于收缩压。' }, ['diastolic']),
+  );
 export type Vitals = z.output<typeof vitalsInput>;
 
 export function formatVitals(vitals: Vitals, language: Language): string {

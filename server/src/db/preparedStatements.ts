@@ -3,7 +3,7 @@ import type { PostgresPool, PostgresPoolClient } from 'kysely';
 import type pg from 'pg';
 
 let statementCount = 0;
-const getStatementName = memoize((_text: string) => `statement_${statementCount++}`);
+const getStatementName = memoize<(text: string) => string>(() => `statement_${statementCount++}`);
 
 /**
  * Names each parameterized statement, so that PostgreSQL parses and plans it once per connection.

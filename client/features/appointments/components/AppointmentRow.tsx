@@ -1,4 +1,5 @@
 import { appointmentApi, type Appointment } from '@loquat/domain/appointments/appointment.api';
+import { formatPhone } from '@loquat/domain/common/formatting';
 import { memo, useState } from 'react';
 import {
   ActionMenu,
@@ -154,6 +155,7 @@ export const AppointmentRow = memo(function AppointmentRow({
         showsDay && `${formatDay(day, 'weekday')} ${time}`,
         common('doctorName', { name: doctorName }),
         reason,
+        showsDay && patient.phone && formatPhone(patient.phone),
         source !== 'desk' && t(source),
       )}
     >

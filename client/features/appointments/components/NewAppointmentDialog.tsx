@@ -4,7 +4,6 @@ import { useState } from 'react';
 import { Button, FormDialog, FormText } from '@/components/ui';
 import { FormPatient } from '@/features/patients/components/PatientSearch';
 import { useApiForm } from '@/shared/forms/useApiForm';
-import { useCommonStrings } from '@/shared/i18n/locales';
 import { joinDetails, useFormat } from '@/shared/i18n/useFormat';
 import { useStaffSession } from '@/shared/session/useStaffSession';
 import { showToast } from '@/shared/toast';
@@ -24,7 +23,6 @@ export function NewAppointmentDialog({
   ...initialChoice
 }: NewAppointmentDialogProps) {
   const t = useAppointmentStrings();
-  const common = useCommonStrings();
   const { formatDay } = useFormat();
   const picker = useSlotPicker(initialChoice);
   const form = useApiForm(appointmentApi.create, {
@@ -50,7 +48,7 @@ export function NewAppointmentDialog({
       onClose={onClose}
     >
       <FormPatient control={form.control} name="patientId" initialPatient={patient}>
-        <FormText control={form.control} name="reason" label={common('reason')} />
+        <FormText control={form.control} name="reason" label={t('reason')} />
         <SlotPicker picker={picker} />
       </FormPatient>
     </FormDialog>

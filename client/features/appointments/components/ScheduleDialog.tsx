@@ -23,6 +23,7 @@ import { useCommonStrings } from '@/shared/i18n/locales';
 import { useFormat } from '@/shared/i18n/useFormat';
 import { useStaffSession } from '@/shared/session/useStaffSession';
 import { useAppointmentStrings } from '../locales';
+import { ExistingBookingsNotice } from './ExistingBookingsNotice';
 
 type ScheduleControl = Control<EndpointInput<typeof appointmentApi.updateSchedule>>;
 
@@ -81,7 +82,7 @@ function WeekdayHours({
   );
 }
 
-function DaysOffField({ control }: { control: ScheduleControl }) {
+function DaysOffField({ control, doctorId }: { control: ScheduleControl; doctorId: string }) {
   const t = useAppointmentStrings();
   const common = useCommonStrings();
   const { formatDay } = useFormat();
@@ -96,6 +97,9 @@ function DaysOffField({ control }: { control: ScheduleControl }) {
         ))}
         <Chip icon="plus" label={common('add')} onPress={() => setIsPicking(true)} />
       </Row>
+      {days.map((day) => (
+        <ExistingBookingsNotice key={day} doctorId={doctorId} period={{ from: day, to: day }} />
+      ))}
       {isPicking && (
         <CalendarDialog
           title={t('daysOff')}
@@ -125,7 +129,7 @@ export function ScheduleDialog({
   return (
     <FormDialog title={schedule.doctorName} form={form} onClose={onClose}>
       <FormNumber control={control} name="slotMinutes" label={t('slotMinutes')} />
-      <DaysOffField control={control} />
+      <DaysOffField control={control} doctorId={schedule.doctorId} />
       <AppText variant="label">{t('weeklyHours')}</AppText>
       {schedule.weeklyHours.map((_, index) => (
         <WeekdayHours key={index} control={control} weekdayIndex={index} />

@@ -1,4 +1,5 @@
-import { describeDisplacedContent } from '@loquat/domain/visits/draft';
+import { EMPTY_DRAFT } from '@loquat/domain/visits/draft';
+import { describeDisplacedContent } from '@loquat/domain/visits/draftMerge';
 import { useState } from 'react';
 import {
   AppText,
@@ -14,8 +15,6 @@ import { useLanguage } from '@/shared/i18n/i18n';
 import { useCommonStrings } from '@/shared/i18n/locales';
 import { putOutboxEntry, removeOutboxEntry, type OutboxEntry } from '@/shared/offline/outboxStore';
 import { useAuthStrings } from '../locales';
-
-const EMPTY_RECORD = { texts: {}, vitals: {}, prescriptions: [] };
 
 export function UnsentEntry({ entry }: { entry: OutboxEntry }) {
   const t = useAuthStrings();
@@ -36,7 +35,7 @@ export function UnsentEntry({ entry }: { entry: OutboxEntry }) {
       <AppText selectable>
         {entry.kind === 'note'
           ? entry.input.text
-          : describeDisplacedContent(entry.input.draft, EMPTY_RECORD, language)}
+          : describeDisplacedContent(entry.input.draft, EMPTY_DRAFT, language)}
       </AppText>
       {entry.refusal && (
         <Notice tone="error" text={entry.refusal[language]}>

@@ -1,16 +1,7 @@
 import { authApi } from '@loquat/domain/auth/auth.api';
 import { formatPhone } from '@loquat/domain/common/formatting';
 import type { Language } from '@loquat/domain/common/language';
-import { useState } from 'react';
-import {
-  Button,
-  Card,
-  ConfirmDialog,
-  FormFooter,
-  FormText,
-  ReadingColumn,
-  Screen,
-} from '@/components/ui';
+import { Card, FormFooter, FormText, ReadingColumn, Screen } from '@/components/ui';
 import { useRoleFormat } from '@/features/staff/locales';
 import { useApiMutation } from '@/shared/api/useApiMutation';
 import { useApiForm } from '@/shared/forms/useApiForm';
@@ -21,9 +12,9 @@ import { useOutboxStore } from '@/shared/offline/outboxStore';
 import { useStaffSession } from '@/shared/session/useStaffSession';
 import { showToast } from '@/shared/toast';
 import { LanguageChips } from '../components/LanguageChips';
+import { SignOutButton } from '../components/SignOutButton';
 import { UnsentEntry } from '../components/UnsentEntry';
 import { useAuthStrings } from '../locales';
-import { signOut } from '../services/session.service';
 
 export function AccountScreen() {
   const t = useAuthStrings();
@@ -31,7 +22,6 @@ export function AccountScreen() {
   const formatRoles = useRoleFormat();
   const { user, staff } = useStaffSession();
   const unsentEntries = useOutboxStore((state) => state.entries);
-  const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
   const accountUpdate = useApiMutation(authApi.updateAccount);
   const form = useApiForm(authApi.updateAccount, {
     defaultValues: { email: user.email },
@@ -47,13 +37,7 @@ export function AccountScreen() {
     <Screen
       title={t('account')}
       subtitle={joinDetails(staff.name, formatRoles(staff), formatPhone(user.phone))}
-      actions={
-        <Button
-          icon="log-out"
-          label={t('signOut')}
-          onPress={unsentEntries.length > 0 ? () => setIsConfirmingSignOut(true) : signOut}
-        />
-      }
+      actions={<SignOutButton icon="log-out" label={t('signOut')} />}
     >
       <ReadingColumn>
         {unsentEntries.length > 0 && (
@@ -78,14 +62,6 @@ export function AccountScreen() {
           <FormFooter form={form} />
         </Card>
       </ReadingColumn>
-      {isConfirmingSignOut && (
-        <ConfirmDialog
-          title={t('signOut')}
-          message={t('unsentWarning', { count: unsentEntries.length })}
-          confirm={{ label: t('signOut'), onPress: signOut }}
-          onClose={() => setIsConfirmingSignOut(false)}
-        />
-      )}
     </Screen>
   );
 }

@@ -31,10 +31,12 @@ export function ClinicSettings() {
   const update = useApiMutation(clinicApi.update);
   const stockForm = useApiForm(clinicApi.update, {
     defaultValues: { expiryWarnDays, defaultReorderLevel },
+    storageName: 'stockSettings',
     onSuccess,
   });
   const profileForm = useApiForm(clinicApi.update, {
     defaultValues: { name, province, city, address, timeZone, currency },
+    storageName: 'clinicProfile',
     onSuccess,
   });
   const stockField = { control: stockForm.control, readOnly, basis: 180 };
@@ -63,7 +65,13 @@ export function ClinicSettings() {
         </FieldRow>
         <RegionFields control={profileForm.control} disabled={readOnly} />
         <FieldRow>
-          <FormText {...profileField} name="timeZone" label={t('timeZone')} autoCapitalize="none" />
+          <FormText
+            {...profileField}
+            name="timeZone"
+            label={t('timeZone')}
+            hint={t('timeZoneHint')}
+            autoCapitalize="none"
+          />
           <FormSelect
             basis={180}
             control={profileForm.control}

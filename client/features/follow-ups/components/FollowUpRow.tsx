@@ -36,6 +36,7 @@ function FollowUpActions({ followUp }: { followUp: FollowUp }) {
   const t = useFollowUpStrings();
   const common = useCommonStrings();
   const noAnswer = useApiMutation(followUpApi.recordNoAnswer);
+  const { today } = useStaffSession();
   const [dialog, setDialog] = useState<'markDone' | 'cancel' | 'reschedule' | 'bookReturn'>();
   const onClose = () => setDialog(undefined);
   const createAction = (name: NonNullable<typeof dialog>) => ({
@@ -72,6 +73,7 @@ function FollowUpActions({ followUp }: { followUp: FollowUp }) {
         <NewAppointmentDialog
           patient={patient}
           doctorId={followUp.doctorId ?? undefined}
+          day={followUp.due > today ? followUp.due : today}
           reason={followUp.note}
           onClose={onClose}
         />

@@ -26,10 +26,24 @@ function PatientSearch({ onSelect }: { onSelect: (patient: PatientSummary) => vo
   const [q, setQ] = useState('');
   const [isAdding, setIsAdding] = useState(false);
   const results = useApiQuery(patientApi.list, { q, limit: RESULT_COUNT }, { keepPrevious: true });
+
+  function selectOnlyMatch() {
+    const [match, secondMatch] = results.data?.items ?? [];
+    if (q && match && !secondMatch && !results.isPlaceholderData) onSelect(match);
+  }
+
   return (
     <Column gap="sm">
       <Row wrap>
-        <SearchField basis={240} label={t('search')} value={q} onChangeText={setQ} autoFocus />
+        <SearchField
+          basis={240}
+          label={t('search')}
+          value={q}
+          onChangeText={setQ}
+          onSubmitEditing={selectOnlyMatch}
+          blurOnSubmit={false}
+          autoFocus
+        />
         <Button icon="plus" label={t('newPatient')} onPress={() => setIsAdding(true)} />
       </Row>
       <ScrollView nestedScrollEnabled keyboardShouldPersistTaps="handled" style={styles.results}>

@@ -1,4 +1,3 @@
-import { patientApi } from '@loquat/domain/patients/patient.api';
 import { exportApi } from '@loquat/domain/spreadsheets/spreadsheet.api';
 import { router } from 'expo-router';
 import { useState } from 'react';
@@ -15,7 +14,6 @@ import {
   type Action,
 } from '@/components/ui';
 import { useExport } from '@/features/spreadsheets/services/spreadsheet.service';
-import { useApiPages } from '@/shared/api/useApiQuery';
 import { useCommonStrings } from '@/shared/i18n/locales';
 import { useStaffSession } from '@/shared/session/useStaffSession';
 import { useRouteParam } from '@/shared/useRouteParam';
@@ -25,6 +23,7 @@ import { NewPatientDialog } from '../components/NewPatientDialog';
 import { PatientRecord } from '../components/PatientRecord';
 import { usePatientIdentityFormat } from '../components/PatientRow';
 import { usePatientStrings } from '../locales';
+import { usePatientList } from '../services/patientList.service';
 
 export function PatientsScreen() {
   const t = usePatientStrings();
@@ -34,7 +33,7 @@ export function PatientsScreen() {
   const [selectedId, setSelectedId] = useRouteParam('id');
   const [q, setQ] = useState('');
   const [dialog, setDialog] = useState<'add' | 'deleted'>();
-  const patients = useApiPages(patientApi.list, { q }, { keepPrevious: true });
+  const patients = usePatientList(q);
   const exportAction = useExport(exportApi.patients, {}, t('title'));
 
   const closeDialog = () => setDialog(undefined);

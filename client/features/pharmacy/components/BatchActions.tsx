@@ -2,8 +2,10 @@ import type { Batch } from '@loquat/domain/pharmacy/batch.api';
 import { isExpired } from '@loquat/domain/pharmacy/expiry';
 import { useState } from 'react';
 import { ActionMenu, Button, Row } from '@/components/ui';
+import { MIN_TOUCH_SIZE } from '@/constants/scales';
 import { useCommonStrings } from '@/shared/i18n/locales';
 import { useStaffSession } from '@/shared/session/useStaffSession';
+import { useLayout } from '@/shared/theme';
 import { usePharmacyStrings } from '../locales';
 import { RecipientsDialog, RemoveStockDialog, UpdateBatchDialog } from './BatchDialogs';
 
@@ -13,6 +15,7 @@ function BatchActions({ batch }: { batch: Batch }) {
   const t = usePharmacyStrings();
   const common = useCommonStrings();
   const { today, isAllowed } = useStaffSession();
+  const { isWide } = useLayout();
   const [action, setAction] = useState<ActionName>();
   if (!isAllowed('manageStock')) return null;
 
@@ -22,15 +25,20 @@ function BatchActions({ batch }: { batch: Batch }) {
     onPress: () => setAction(name),
   });
   const hasStock = batch.qtyOnHand !== '0';
-  const stockActions: ActionName[] = hasStock
-    ? ['writeOff', 'returnToSupplier', batch.held ? 'release' : 'hold']
-    : [];
-  const actionNames: ActionName[] = [...stockActions, 'correct', 'recipients'];
+  const stockActions: ActionName[] = hasStock ? ['writeOff', 'returnToSupplier'] : [];
+  const actionNames: ActionName[] = [
+    ...stockActions,
+    batch.held ? 'release' : 'hold',
+    'correct',
+    'recipients',
+  ];
   const dialogProps = { batch, onClose: () => setAction(undefined) };
 
   return (
     <Row gap="none">
-      {hasStock && isExpired(batch.expiry, today) && <Button {...createAction('writeOff')} />}
+      {isWide && hasStock && isExpired(batch.expiry, today) && (
+        <Button {...createAction('writeOff')} />
+      )}
       <ActionMenu
         label={common('actionsFor', { name: t('batchNamed', { batchNo: batch.batchNo }) })}
         actions={actionNames.map(createAction)}
@@ -46,9 +54,12 @@ function BatchActions({ batch }: { batch: Batch }) {
   );
 }
 
-export const BATCH_ACTIONS_COLUMN = {
-  title: '',
-  width: 140,
-  alignRight: true,
-  render: (batch: Batch) => <BatchActions batch={batch} />,
-};
+export function useBatchActionsColumn() {
+  const width = useLayout().isWide ? 140 : MIN_TOUCH_SIZE;
+  return {
+    title: '',
+    width,
+    alignRight: true,
+    render: (batch: Batch) => <BatchActions batch={batch} />,
+  };
+}

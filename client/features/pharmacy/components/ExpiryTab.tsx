@@ -24,7 +24,7 @@ import { joinDetails, useFormat } from '@/shared/i18n/useFormat';
 import { useStaffSession } from '@/shared/session/useStaffSession';
 import { useLayout } from '@/shared/theme';
 import { usePharmacyStrings } from '../locales';
-import { BATCH_ACTIONS_COLUMN } from './BatchActions';
+import { useBatchActionsColumn } from './BatchActions';
 import { ExpiryBadge } from './ExpiryBadge';
 import { ForecastBar } from './ForecastBar';
 
@@ -86,6 +86,7 @@ export function ExpiryTab() {
   const { isPhone } = useLayout();
   const { clinic, today, isAllowed } = useStaffSession();
   const canManage = isAllowed('manageStock');
+  const actionsColumn = useBatchActionsColumn();
   const forecast = useApiQuery(stockApi.getExpiry, {});
 
   const filterByStatus = (status: string) =>
@@ -122,7 +123,7 @@ export function ExpiryTab() {
         alignRight: true,
         render: (row) => (row.usedUpOn ? '–' : <Money value={row.costAtRisk ?? '0'} />),
       },
-      BATCH_ACTIONS_COLUMN,
+      actionsColumn,
     );
   }
 

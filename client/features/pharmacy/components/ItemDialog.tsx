@@ -1,5 +1,6 @@
 import { HERB_GROUPS, suggestHerbGroup } from '@loquat/domain/pharmacy/herbGroups';
 import { ITEM_KINDS, itemApi, type Item } from '@loquat/domain/pharmacy/item.api';
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import {
   FieldRow,
@@ -19,18 +20,19 @@ import { COMMON_UNITS, usePharmacyStrings } from '../locales';
 
 interface ItemDialogProps {
   item?: Item;
+  initialName?: string;
   onSaved?: (item: Item) => void;
   onClose: () => void;
 }
 
-export function ItemDialog({ item, onSaved, onClose }: ItemDialogProps) {
+export function ItemDialog({ item, initialName = '', onSaved, onClose }: ItemDialogProps) {
   const t = usePharmacyStrings();
   const common = useCommonStrings();
   const language = useLanguage();
   const { clinic } = useStaffSession();
   const form = useApiForm(item ? itemApi.update : itemApi.create, {
     defaultValues: item ?? {
-      name: '',
+      name: initialName,
       kind: 'medicine',
       unit: '',
       price: '',
@@ -46,6 +48,13 @@ export function ItemDialog({ item, onSaved, onClose }: ItemDialogProps) {
     control,
     name: ['name', 'kind', 'unit', 'herbGroup'],
   });
+  const { getValues, setValue } = form;
+  useEffect(() => {
+    if (kind !== 'herb' || getValues('unit')) return;
+    setValue('unit', 'g');
+    setValue('packName', 'kg');
+    setValue('packSize', '1000');
+  }, [kind, getValues, setValue]);
   // Until a group is chosen, the server applies this same suggestion.
   const blankGroupLabel = (herbGroup === undefined && suggestHerbGroup(name)) || common('none');
   const field = { control, basis: 150 };

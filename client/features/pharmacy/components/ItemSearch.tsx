@@ -16,8 +16,9 @@ const ARROW_STEPS: Record<string, number | undefined> = { ArrowDown: 1, ArrowUp:
 interface ItemSearchProps {
   items: CatalogItem[];
   onSelect: (item: CatalogItem) => void;
-  /** Preferred items are listed first. */
+  /** Decides between equally good matches. */
   isPreferred?: (item: CatalogItem) => boolean;
+  onQueryChange?: (query: string) => void;
   onResultsLayout?: () => void;
   hint?: string;
   ref?: Ref<TextInput>;
@@ -27,7 +28,8 @@ interface ItemSearchProps {
 export function ItemSearch({
   items,
   onSelect,
-  isPreferred = () => true,
+  isPreferred,
+  onQueryChange,
   onResultsLayout,
   hint,
   ref,
@@ -37,12 +39,11 @@ export function ItemSearch({
   const { formatMoney } = useFormat();
   const [query, setQuery] = useState('');
   const [highlightedIndex, setHighlightedIndex] = useState(0);
-  const results = searchRows(items, query)
-    .sort((left, right) => Number(isPreferred(right)) - Number(isPreferred(left)))
-    .slice(0, RESULT_COUNT);
+  const results = searchRows(items, query, isPreferred).slice(0, RESULT_COUNT);
 
   function changeQuery(text: string) {
     setQuery(text);
+    onQueryChange?.(text);
     setHighlightedIndex(0);
   }
 

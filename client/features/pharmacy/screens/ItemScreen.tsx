@@ -20,7 +20,7 @@ import { useApiPages, useApiQuery } from '@/shared/api/useApiQuery';
 import { joinDetails, useFormat } from '@/shared/i18n/useFormat';
 import { useStaffSession } from '@/shared/session/useStaffSession';
 import { goBack, useRouteChoice } from '@/shared/useRouteParam';
-import { BATCH_ACTIONS_COLUMN } from '../components/BatchActions';
+import { useBatchActionsColumn } from '../components/BatchActions';
 import { ExpiryBadge } from '../components/ExpiryBadge';
 import { ItemActions } from '../components/ItemActions';
 import { LedgerTable } from '../components/LedgerTable';
@@ -72,7 +72,7 @@ export function ItemScreen() {
       alignRight: true,
       render: (batch) => formatQuantity(batch.qtyOnHand, batch.item.unit),
     },
-    BATCH_ACTIONS_COLUMN,
+    useBatchActionsColumn(),
   ];
 
   return (

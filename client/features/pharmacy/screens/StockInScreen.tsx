@@ -50,6 +50,7 @@ function DeliveryForm({ storedDraft, storeDraft }: DeliveryFormProps) {
   const { catalog, itemsById } = useCatalog();
   const suppliers = useApiQuery(batchApi.listSuppliers, {}).data?.items ?? [];
   const scrollRef = useRef<ScrollView>(null);
+  const [searchText, setSearchText] = useState('');
   const [dialog, setDialog] = useState<'addItem' | 'discard'>();
   const [{ values: defaultValues, idempotencyKey }] = useState(
     () => storedDraft ?? { values: { supplier: '', lines: [] }, idempotencyKey: randomUUID() },
@@ -65,7 +66,12 @@ function DeliveryForm({ storedDraft, storeDraft }: DeliveryFormProps) {
     idempotencyKey,
     onSuccess: ({ items }) => {
       closeDelivery();
-      showToast(t('received', { count: items.length }));
+      const held = items.find((batch) => batch.held);
+      showToast(
+        held
+          ? t('receivedOnHold', { batchNo: held.batchNo, holdReason: held.holdReason })
+          : t('received', { count: items.length }),
+      );
     },
   });
   const { control, subscribe } = form;
@@ -148,6 +154,7 @@ function DeliveryForm({ storedDraft, storeDraft }: DeliveryFormProps) {
           <FieldRow>
             <Column basis={260}>
               <ItemSearch
+                onQueryChange={setSearchText}
                 items={catalog.data?.items ?? []}
                 onSelect={addLine}
                 onResultsLayout={() => scrollRef.current?.scrollToEnd({ animated: false })}
@@ -164,7 +171,11 @@ function DeliveryForm({ storedDraft, storeDraft }: DeliveryFormProps) {
         </ScrollArea>
       </Card>
       {dialog === 'addItem' && (
-        <ItemDialog onSaved={addLine} onClose={() => setDialog(undefined)} />
+        <ItemDialog
+          initialName={searchText}
+          onSaved={addLine}
+          onClose={() => setDialog(undefined)}
+        />
       )}
       {dialog === 'discard' && (
         <ConfirmDialog

@@ -4,7 +4,7 @@ import {
   type PrescriptionDetail,
 } from '@loquat/domain/prescriptions/prescription.api';
 import { visitApi } from '@loquat/domain/visits/visit.api';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { ActionMenu, Button, CheckboxRow, FormDialog, FormText } from '@/components/ui';
 import { useApiMutation } from '@/shared/api/useApiMutation';
 import { useApiForm } from '@/shared/forms/useApiForm';
@@ -12,6 +12,8 @@ import { useCommonStrings } from '@/shared/i18n/locales';
 import { useStaffSession } from '@/shared/session/useStaffSession';
 import { usePrescriptionStrings } from '../locales';
 import { usePrintAction } from '../services/prescription.service';
+
+const DOUBLE_TAP_TIMEOUT_MS = 700;
 
 interface ReasonDialogProps {
   id: string;
@@ -66,6 +68,16 @@ function UndoDialog({ id, onClose }: ReasonDialogProps) {
   );
 }
 
+/** Dispense appears where Next was, so the second tap of a double tap must not reach it. */
+function useIsPastDoubleTap(): boolean {
+  const [isPast, setIsPast] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsPast(true), DOUBLE_TAP_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isPast;
+}
+
 export function DispenseActions({
   prescription,
   onNext,
@@ -77,6 +89,7 @@ export function DispenseActions({
   const common = useCommonStrings();
   const { staff, today, isAllowed } = useStaffSession();
   const { id, status, allocations } = prescription;
+  const isPastDoubleTap = useIsPastDoubleTap();
   const dispensing = useApiMutation(prescriptionApi.dispense);
   const printAction = usePrintAction(prescriptionApi.print, id, common('print'));
   const billAction = usePrintAction(visitApi.printBill, prescription.visitId, t('printBill'));
@@ -120,7 +133,7 @@ export function DispenseActions({
           icon="check"
           label={t('dispense')}
           busy={dispensing.isPending}
-          disabled={allocations.some(hasShortage)}
+          disabled={!isPastDoubleTap || allocations.some(hasShortage)}
           onPress={() => dispensing.run({ id, picks })}
         />
       )}

@@ -9,11 +9,19 @@ interface PrescribeButtonProps {
   label: string;
   editor: PrescriptionEditorState;
   busy: boolean;
+  /** Checks the rest of the screen. Returning false stops the press. */
+  checkForm?: () => boolean;
   onPrescribe: (confirmedWarnings: string[]) => void;
 }
 
 /** Checks the lines, and asks once about any safety warnings, before it prescribes. */
-export function PrescribeButton({ label, editor, busy, onPrescribe }: PrescribeButtonProps) {
+export function PrescribeButton({
+  label,
+  editor,
+  busy,
+  checkForm = () => true,
+  onPrescribe,
+}: PrescribeButtonProps) {
   const t = usePrescriptionStrings();
   const language = useLanguage();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -24,7 +32,7 @@ export function PrescribeButton({ label, editor, busy, onPrescribe }: PrescribeB
   }
 
   function handlePress() {
-    if (!editor.checkLines()) return;
+    if (!checkForm() || !editor.checkLines()) return;
     if (editor.warnings.length > 0) setIsConfirming(true);
     else onPrescribe([]);
   }

@@ -26,7 +26,7 @@ export function PrescriptionToolbar({ editor }: { editor: PrescriptionEditorStat
 
   return (
     <Row wrap align="flex-start">
-      <Row wrap basis={240}>
+      <Row wrap basis={150}>
         {activeDraft && (
           <ChipGroup
             isTabs
@@ -51,14 +51,16 @@ export function PrescriptionToolbar({ editor }: { editor: PrescriptionEditorStat
           )}
         />
       </Row>
-      <Chip icon="bookmark" label={t('formulas')} onPress={() => setDialog('formulas')} />
-      {activeDraft && (
-        <IconButton
-          icon="trash-2"
-          label={t('removePrescription')}
-          onPress={activeDraft.lines.length > 0 ? () => setDialog('remove') : removeActiveDraft}
-        />
-      )}
+      <Row>
+        <Chip icon="bookmark" label={t('formulas')} onPress={() => setDialog('formulas')} />
+        {activeDraft && (
+          <IconButton
+            icon="trash-2"
+            label={t('removePrescription')}
+            onPress={activeDraft.lines.length > 0 ? () => setDialog('remove') : removeActiveDraft}
+          />
+        )}
+      </Row>
       {dialog === 'formulas' && (
         <FormulaDialog draft={activeDraft} onApply={editor.applyFormula} onClose={closeDialog} />
       )}

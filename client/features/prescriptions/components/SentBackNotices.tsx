@@ -1,5 +1,6 @@
 import { prescriptionApi } from '@loquat/domain/prescriptions/prescription.api';
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { Button, Notice } from '@/components/ui';
 import { useApiMutation } from '@/shared/api/useApiMutation';
 import { FAST_POLL_INTERVAL_MS, useApiQuery } from '@/shared/api/useApiQuery';
@@ -8,7 +9,7 @@ import { usePrescriptionFormat } from '../hooks/usePrescriptionFormat';
 import { usePrescriptionStrings } from '../locales';
 
 /** The signed-in doctor's prescriptions that the pharmacy sent back. */
-export function SentBackNotices() {
+export const SentBackNotices = memo(function SentBackNotices() {
   const t = usePrescriptionStrings();
   const { formatCancellation } = usePrescriptionFormat();
   const enabled = useStaffSession().isAllowed('writeVisits');
@@ -37,4 +38,4 @@ export function SentBackNotices() {
       <Button label={t('reissue')} onPress={() => router.navigate(`/reissue/${prescription.id}`)} />
     </Notice>
   ));
-}
+});

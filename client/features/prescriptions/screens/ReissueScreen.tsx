@@ -2,14 +2,16 @@ import {
   prescriptionApi,
   type PrescriptionDetail,
 } from '@loquat/domain/prescriptions/prescription.api';
+import type { PrescriptionDraft } from '@loquat/domain/visits/draft';
 import { useLocalSearchParams } from 'expo-router';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { Notice, QueryScreen, Screen } from '@/components/ui';
 import { AllergyBadge } from '@/features/patients/components/AllergyBadge';
 import { usePatientFormat } from '@/features/patients/hooks/usePatientFormat';
 import { useVisit } from '@/features/visits/services/visit.service';
 import { useApiMutation } from '@/shared/api/useApiMutation';
 import { joinDetails } from '@/shared/i18n/useFormat';
+import { useStoredState } from '@/shared/offline/useStoredState';
 import { goBack } from '@/shared/useRouteParam';
 import { PrescribeButton } from '../components/PrescribeButton';
 import { PrescriptionEditor } from '../components/PrescriptionEditor';
@@ -21,7 +23,13 @@ import { usePrescription } from '../services/prescription.service';
 
 const returnToQueue = () => goBack('/queue');
 
-function ReissueForm({ original }: { original: PrescriptionDetail }) {
+interface ReissueFormProps {
+  original: PrescriptionDetail;
+  storedDrafts: PrescriptionDraft[] | null;
+  storeDrafts: (drafts: PrescriptionDraft[] | null) => void;
+}
+
+function ReissueForm({ original, storedDrafts, storeDrafts }: ReissueFormProps) {
   const t = usePrescriptionStrings();
   const formatPatient = usePatientFormat();
   const { formatCancellation } = usePrescriptionFormat();
@@ -30,11 +38,12 @@ function ReissueForm({ original }: { original: PrescriptionDetail }) {
   const existingItemIds = useMemo(
     () =>
       visit?.prescriptions
-        .filter(({ status }) => status !== 'cancelled')
+        .filter((other) => other.status !== 'cancelled' && other.id !== id)
         .flatMap(({ lines }) => lines.map((line) => line.itemId)),
-    [visit],
+    [visit, id],
   );
-  const [drafts, updateDrafts] = useState(() => [toPrescriptionDraft(original)]);
+  const [drafts, updateDrafts] = useState(() => storedDrafts ?? [toPrescriptionDraft(original)]);
+  useEffect(() => storeDrafts(drafts), [drafts, storeDrafts]);
   const editor = usePrescriptionEditor({
     drafts,
     updateDrafts,
@@ -45,7 +54,13 @@ function ReissueForm({ original }: { original: PrescriptionDetail }) {
 
   function reissuePrescription(confirmedWarnings: string[]) {
     const [draft] = drafts;
-    if (draft) reissue.run({ ...draft, visitId, replacesId: id, confirmedWarnings }, returnToQueue);
+    if (!draft) return;
+    const isWithdrawn = original.status === 'cancelled' && !original.sentBack;
+    const replacesId = isWithdrawn ? undefined : id;
+    reissue.run({ ...draft, visitId, replacesId, confirmedWarnings }, () => {
+      storeDrafts(null);
+      returnToQueue();
+    });
   }
 
   return (
@@ -63,11 +78,13 @@ function ReissueForm({ original }: { original: PrescriptionDetail }) {
         />
       }
     >
-      <Notice
-        tone="warning"
-        icon="corner-up-left"
-        text={joinDetails(t('sentBack'), formatCancellation(original))}
-      />
+      {original.sentBack && (
+        <Notice
+          tone="warning"
+          icon="corner-up-left"
+          text={joinDetails(t('sentBack'), formatCancellation(original))}
+        />
+      )}
       <PrescriptionEditor editor={editor} isSingle />
     </Screen>
   );
@@ -76,9 +93,14 @@ function ReissueForm({ original }: { original: PrescriptionDetail }) {
 export function ReissueScreen() {
   const t = usePrescriptionStrings();
   const { id } = useLocalSearchParams<{ id: string }>();
+  const [storedDrafts, storeDrafts] = useStoredState<PrescriptionDraft[]>(`reissue:${id}`);
   return (
     <QueryScreen title={t('reissue')} query={usePrescription(id)} onBack={returnToQueue}>
-      {(original) => <ReissueForm key={id} original={original} />}
+      {(original) =>
+        storedDrafts !== undefined && (
+          <ReissueForm key={id} {...{ original, storedDrafts, storeDrafts }} />
+        )
+      }
     </QueryScreen>
   );
 }

@@ -2,16 +2,10 @@ import { displayApi } from '@loquat/domain/queue/display.api';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { AppText, Button, ConfirmWriteDialog, Dialog, LinkPanel, QueryView } from '@/components/ui';
+import { SignOutButton } from '@/features/auth/components/SignOutButton';
 import { useApiQuery } from '@/shared/api/useApiQuery';
 import { useStaffSession } from '@/shared/session/useStaffSession';
-import { signOut } from '@/features/auth/services/session.service';
 import { useQueueStrings } from '../locales';
-
-/** A display stands unattended, so the device must hold no staff login. */
-async function showDisplayOnThisDevice(key: string) {
-  await signOut();
-  router.replace(`/display/${key}`);
-}
 
 export function DisplayLinkDialog({ onClose }: { onClose: () => void }) {
   const t = useQueueStrings();
@@ -29,10 +23,11 @@ export function DisplayLinkDialog({ onClose }: { onClose: () => void }) {
                 <Button needsServer label={t('replaceLink')} onPress={() => setIsReplacing(true)} />
               )}
             </LinkPanel>
-            <Button
+            {/* A display stands unattended, so the device must hold no staff login. */}
+            <SignOutButton
               icon="monitor"
               label={t('useThisDevice')}
-              onPress={() => showDisplayOnThisDevice(data.key)}
+              onSignedOut={() => router.replace(`/display/${data.key}`)}
             />
           </>
         )}

@@ -1,6 +1,7 @@
 import { ticketApi, type Ticket, type TicketStatus } from '@loquat/domain/queue/ticket.api';
 import type { Staff } from '@loquat/domain/staff/staff.api';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { useDeferredValue } from 'react';
 import { AppText, Button, Card, Column, EmptyHint, Row, type ButtonProps } from '@/components/ui';
 import { SentBackNotices } from '@/features/prescriptions/components/SentBackNotices';
 import { useApiMutation } from '@/shared/api/useApiMutation';
@@ -9,6 +10,8 @@ import { joinDetails } from '@/shared/i18n/useFormat';
 import { useStaffSession } from '@/shared/session/useStaffSession';
 import { useQueueStrings } from '../locales';
 import { CalledTicket, TicketRow } from './TicketViews';
+
+const INITIAL_ROW_COUNT = 7;
 
 /** Key it by the first waiting ticket, so that a lost reply's key is not reused for the next one. */
 export function CallNextButton({
@@ -37,12 +40,14 @@ function calculateAverageMinutes(doneTickets: Ticket[]): number {
 }
 
 function TicketSection({ title, tickets }: { title: string; tickets: Ticket[] }) {
+  // The rows below the fold render after the first paint.
+  const rowCount = useDeferredValue(Infinity, INITIAL_ROW_COUNT);
   if (tickets.length === 0) return null;
   return (
     <Column gap="xs" role="group" aria-label={title}>
       <AppText variant="label">{title}</AppText>
       <Column>
-        {tickets.map((ticket) => (
+        {tickets.slice(0, rowCount).map((ticket) => (
           <TicketRow key={ticket.id} ticket={ticket} />
         ))}
       </Column>

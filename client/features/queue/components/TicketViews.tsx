@@ -1,7 +1,9 @@
 import { ticketApi, type Ticket } from '@loquat/domain/queue/ticket.api';
-import { memo } from 'react';
-import { AppText, Button, Column, ListRow, Panel, Row, Tile } from '@/components/ui';
+import { memo, useState } from 'react';
+import { ActionMenu, AppText, Button, Column, ListRow, Panel, Row, Tile } from '@/components/ui';
 import { usePatientFormat } from '@/features/patients/hooks/usePatientFormat';
+import { AbandonVisitDialog } from '@/features/visits/components/AbandonVisitDialog';
+import { useVisitStrings } from '@/features/visits/locales';
 import { useApiMutation } from '@/shared/api/useApiMutation';
 import { useCommonStrings } from '@/shared/i18n/locales';
 import { joinDetails, useElapsedFormat } from '@/shared/i18n/useFormat';
@@ -39,7 +41,7 @@ export function CalledTicket({ ticket }: { ticket: Ticket }) {
       <AppText variant="display" color="onPanel">
         {ticket.number}
       </AppText>
-      <Column basis={100}>
+      <Column basis={200}>
         <AppText variant="label" color="onPanelSecondary">
           {t('called')}
         </AppText>
@@ -81,11 +83,37 @@ export function CalledTicket({ ticket }: { ticket: Ticket }) {
   );
 }
 
-export const TicketRow = memo(function TicketRow({ ticket }: { ticket: Ticket }) {
+function ConsultationActions({ ticket }: { ticket: Ticket }) {
+  const visitStrings = useVisitStrings();
   const common = useCommonStrings();
-  const formatTicket = useTicketFormat();
-  const { staff } = useStaffSession();
+  const { staff, isAllowed } = useStaffSession();
   const { openConsultation } = useOpenConsultation();
+  const [isAbandoning, setIsAbandoning] = useState(false);
+  if (ticket.doctorId === staff.id && isAllowed('writeVisits')) {
+    return <Button label={common('open')} onPress={() => openConsultation(ticket)} />;
+  }
+  if (!isAllowed('administerClinic') || !ticket.visitId) return null;
+  return (
+    <>
+      <ActionMenu
+        label={common('actionsFor', { name: ticket.patient.name })}
+        actions={[
+          {
+            label: visitStrings('abandon'),
+            needsServer: true,
+            onPress: () => setIsAbandoning(true),
+          },
+        ]}
+      />
+      {isAbandoning && (
+        <AbandonVisitDialog visitId={ticket.visitId} onClose={() => setIsAbandoning(false)} />
+      )}
+    </>
+  );
+}
+
+export const TicketRow = memo(function TicketRow({ ticket }: { ticket: Ticket }) {
+  const formatTicket = useTicketFormat();
   const isWaiting = ticket.status === 'waiting';
   return (
     <ListRow
@@ -93,10 +121,7 @@ export const TicketRow = memo(function TicketRow({ ticket }: { ticket: Ticket })
       title={ticket.patient.name}
       subtitle={formatTicket(ticket)}
     >
-      {isWaiting && <TicketMenu ticket={ticket} />}
-      {!isWaiting && ticket.doctorId === staff.id && (
-        <Button label={common('open')} onPress={() => openConsultation(ticket)} />
-      )}
+      {isWaiting ? <TicketMenu ticket={ticket} /> : <ConsultationActions ticket={ticket} />}
     </ListRow>
   );
 });

@@ -2,7 +2,7 @@ import { displayApi, type DisplayLane } from '@loquat/domain/queue/display.api';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import {
   AppText,
   Button,
@@ -21,12 +21,15 @@ import { SPACE } from '@/constants/scales';
 import { RequestFailure } from '@/shared/api/RequestFailure';
 import { useApiQuery } from '@/shared/api/useApiQuery';
 import { useCommonStrings } from '@/shared/i18n/locales';
+import { joinDetails } from '@/shared/i18n/useFormat';
 import { useIsOffline } from '@/shared/offline/connectivity';
 import { useAnnouncements } from '../hooks/useAnnouncements';
 import { useQueueStrings } from '../locales';
 
 const DISPLAY_POLL_INTERVAL_MS = 2000;
 const UPCOMING_COUNT = 4;
+const HEADER_HEIGHT = 100;
+const LANE_PADDING = 150;
 const OFFLINE_FAILURE = new RequestFailure('UNREACHABLE');
 
 function useScreenAwake() {
@@ -37,56 +40,87 @@ function useScreenAwake() {
   }, []);
 }
 
-function TicketLine({ title, tickets }: { title: string; tickets: DisplayLane['waiting'] }) {
+/** Nobody is there to scroll, so the lanes shrink until they all fit. */
+function useLaneSize(laneCount: number) {
+  const { width, height } = useWindowDimensions();
+  const maxColumnCount = width > height ? 4 : 2;
+  const rowCount = Math.ceil(laneCount / maxColumnCount);
+  const columnCount = Math.ceil(laneCount / rowCount);
+  const laneWidth = (width - SPACE.xl) / columnCount - SPACE.xl;
+  const laneHeight = (height - HEADER_HEIGHT) / rowCount - LANE_PADDING;
+  return { laneWidth, numberSize: Math.max(40, Math.min(laneWidth / 2.6, laneHeight / 2.5)) };
+}
+
+function toTextStyle(fontSize: number) {
+  return { fontSize: Math.max(16, fontSize), lineHeight: Math.max(20, fontSize * 1.2) };
+}
+
+interface TicketLineProps {
+  title: string;
+  tickets: DisplayLane['waiting'];
+  fontSize: number;
+}
+
+function TicketLine({ title, tickets, fontSize }: TicketLineProps) {
   if (tickets.length === 0) return null;
   return (
-    <Column gap="xs">
+    <Row wrap>
       <AppText variant="section" color="secondary">
         {title}
       </AppText>
-      <Row wrap style={styles.ticketLine}>
-        {tickets.map(({ number, maskedName }) => (
-          <AppText key={number} variant="title" style={styles.ticket}>
-            {number} {maskedName}
-          </AppText>
-        ))}
-      </Row>
-    </Column>
+      <AppText variant="title" style={toTextStyle(fontSize)}>
+        {joinDetails(
+          ...tickets.map(({ number, maskedName }) =>
+            `${number} ${maskedName}`.replaceAll(' ', '\u00a0'),
+          ),
+        )}
+      </AppText>
+    </Row>
   );
 }
 
-function LaneCard({ lane }: { lane: DisplayLane }) {
+function LaneCard({ lane, laneCount }: { lane: DisplayLane; laneCount: number }) {
   const t = useQueueStrings();
   const common = useCommonStrings();
-  const { width, height } = useWindowDimensions();
-  const fontSize = Math.min(width, height) / 4;
+  const { laneWidth, numberSize } = useLaneSize(laneCount);
+  const fontSize = numberSize / 5;
   const [latestCalled, ...earlierCalled] = lane.called;
   const current = latestCalled ?? lane.inConsultation.at(-1);
   const idleText = t(current ? 'inConsultation' : 'pleaseWait');
   return (
-    <Card basis={fontSize * 2} gap="lg" role="region" aria-label={lane.doctorName}>
-      <AppText variant="title" align="center" style={styles.ticket}>
+    <Card basis={laneWidth - SPACE.sm} role="region" aria-label={lane.doctorName}>
+      <AppText variant="title" align="center" numberOfLines={1} style={toTextStyle(fontSize)}>
         {common('doctorName', { name: lane.doctorName })}
       </AppText>
       <Panel>
         <Column flex={1} align="center">
-          <AppText variant="title" color={latestCalled ? 'coral' : 'onPanelSecondary'}>
+          <AppText
+            variant="title"
+            align="center"
+            color={latestCalled ? 'coral' : 'onPanelSecondary'}
+            style={toTextStyle(numberSize / 7)}
+          >
             {latestCalled ? t('pleaseEnter') : idleText}
+          </AppText>
+          <AppText variant="display" color="onPanel" style={toTextStyle(numberSize)}>
+            {current?.number ?? '–'}
           </AppText>
           <AppText
             variant="display"
             color="onPanel"
-            style={{ fontSize, lineHeight: fontSize * 1.15 }}
+            numberOfLines={1}
+            style={toTextStyle(numberSize / 3.5)}
           >
-            {current?.number ?? '–'}
-          </AppText>
-          <AppText variant="display" color="onPanel" align="center">
-            {current?.maskedName ?? ' '}
+            {current?.maskedName ?? '\u00a0'}
           </AppText>
         </Column>
       </Panel>
-      <TicketLine title={t('called')} tickets={earlierCalled} />
-      <TicketLine title={t('next')} tickets={lane.waiting.slice(0, UPCOMING_COUNT)} />
+      <TicketLine title={t('called')} tickets={earlierCalled} fontSize={fontSize} />
+      <TicketLine
+        title={t('next')}
+        tickets={lane.waiting.slice(0, UPCOMING_COUNT)}
+        fontSize={fontSize}
+      />
     </Card>
   );
 }
@@ -129,15 +163,10 @@ export function DisplayScreen() {
         )}
         <Row wrap gap="xl" align="stretch">
           {lanes.map((lane) => (
-            <LaneCard key={lane.doctorId} lane={lane} />
+            <LaneCard key={lane.doctorId} lane={lane} laneCount={lanes.length} />
           ))}
         </Row>
       </ScrollArea>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  ticketLine: { columnGap: SPACE.xxl },
-  ticket: { fontSize: 36, lineHeight: 48 },
-});

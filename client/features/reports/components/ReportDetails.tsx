@@ -19,6 +19,7 @@ import {
 } from '@/components/ui';
 import { useCommonStrings } from '@/shared/i18n/locales';
 import { useFormat } from '@/shared/i18n/useFormat';
+import { useStaffSession } from '@/shared/session/useStaffSession';
 import { useReportStrings } from '../locales';
 
 const MEASURES = ['visits', 'revenue'] as const;
@@ -67,6 +68,7 @@ export function ReportDetails({
   const { formatDay } = useFormat();
   const formatPeriod = usePeriodFormat();
   const [measure, setMeasure] = useState<(typeof MEASURES)[number]>('visits');
+  const { today } = useStaffSession();
   const getValues = (points: typeof series.current) =>
     points.map((point) => Number(point[measure]));
 
@@ -92,7 +94,11 @@ export function ReportDetails({
               color: 'border',
               values: getValues(series.previous),
             },
-            { label: formatPeriod(period), color: 'coral', values: getValues(series.current) },
+            {
+              label: formatPeriod(period),
+              color: 'coral',
+              values: getValues(series.current.filter(({ day }) => day <= today)),
+            },
           ]}
         />
       </Card>

@@ -1,9 +1,7 @@
-import { getWeek, shiftDay, toDay, type Day } from '@loquat/domain/common/days';
+import { getWeek, shiftDay, type Day } from '@loquat/domain/common/days';
 import type { Period } from '@loquat/domain/common/period';
 import { getComparisonPeriod } from '@loquat/domain/reports/comparison';
 import { MAX_REPORT_DAYS, reportApi } from '@loquat/domain/reports/report.api';
-import { endOfMonth } from 'date-fns/endOfMonth';
-import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import {
   CalendarDialog,
@@ -29,12 +27,12 @@ const PRESETS = {
   thisWeek: getWeek,
   thisMonth: (today: Day) => ({
     from: `${today.slice(0, 7)}-01`,
-    to: toDay(endOfMonth(parseISO(today))),
+    to: today,
   }),
   last30Days: (today: Day) => ({ from: shiftDay(today, -29), to: today }),
   thisYear: (today: Day) => ({
     from: `${today.slice(0, 4)}-01-01`,
-    to: `${today.slice(0, 4)}-12-31`,
+    to: today,
   }),
 };
 type PresetName = keyof typeof PRESETS;

@@ -41,7 +41,12 @@ function ShellLayout() {
   const canOpenScreen = isAllowed(findMenuEntry(pathname)?.permission ?? 'readClinic');
   return (
     <Row flex={1} gap="none" align="stretch">
-      {!isPhone && <SideMenu showsLabels={fitsMenuLabels && !isPrescribingPath(pathname)} />}
+      {!isPhone && (
+        <SideMenu
+          showsLabels={fitsMenuLabels && !isPrescribingPath(pathname)}
+          showsCaptions={!fitsMenuLabels}
+        />
+      )}
       <Column flex={1}>
         {isPhone && <PhoneMenuBar />}
         <Column flex={1} role="main">

@@ -13,6 +13,8 @@ import { findMenuEntry, MENU_ENTRIES, type MenuEntry } from '../menuEntries';
 
 interface SideMenuProps {
   showsLabels: boolean;
+  /** Small labels under the icons, for a tablet that is never wide enough for full ones. */
+  showsCaptions?: boolean;
   onNavigate?: () => void;
 }
 
@@ -34,6 +36,7 @@ const MenuLink = memo(function MenuLink({
   count,
   isActive,
   showsLabels,
+  showsCaptions,
   onNavigate,
 }: SideMenuProps & { entry: MenuEntry; count?: number; isActive: boolean }) {
   const t = useShellStrings();
@@ -45,10 +48,19 @@ const MenuLink = memo(function MenuLink({
       aria-label={[t(entry.label), count].filter(Boolean).join(' ')}
       aria-current={isActive}
       onPress={() => openRoute(entry.href, onNavigate)}
-      style={({ pressed }) => [styles.link, (isActive || pressed) && styles.activeLink]}
+      style={({ pressed }) => [
+        styles.link,
+        showsCaptions && styles.captionedLink,
+        (isActive || pressed) && styles.activeLink,
+      ]}
     >
       <Icon name={entry.icon} color={color} size={20} />
-      {isActive && <View style={styles.activeDot} />}
+      {isActive && !showsCaptions && <View style={styles.activeDot} />}
+      {showsCaptions && (
+        <AppText color={color} numberOfLines={1} style={styles.caption}>
+          {t(entry.label)}
+        </AppText>
+      )}
       {showsLabels && (
         <AppText
           variant={isActive ? 'strong' : 'body'}
@@ -60,7 +72,7 @@ const MenuLink = memo(function MenuLink({
         </AppText>
       )}
       {count ? (
-        <View style={!showsLabels && styles.floatingCount}>
+        <View style={[!showsLabels && styles.floatingCount, showsCaptions && styles.insetCount]}>
           <Badge tone="count" label={String(count)} />
         </View>
       ) : null}
@@ -68,7 +80,7 @@ const MenuLink = memo(function MenuLink({
   );
 });
 
-export function SideMenu({ showsLabels, onNavigate }: SideMenuProps) {
+export function SideMenu({ showsLabels, showsCaptions, onNavigate }: SideMenuProps) {
   const t = useShellStrings();
   const common = useCommonStrings();
   const styles = useStyles();
@@ -78,7 +90,14 @@ export function SideMenu({ showsLabels, onNavigate }: SideMenuProps) {
   const activeEntry = findMenuEntry(usePathname());
 
   return (
-    <View role="navigation" style={[styles.menu, showsLabels && styles.labelledMenu]}>
+    <View
+      role="navigation"
+      style={[
+        styles.menu,
+        showsLabels && styles.labelledMenu,
+        showsCaptions && styles.captionedMenu,
+      ]}
+    >
       <Row gap="md" style={styles.identity}>
         <Logo />
         {showsLabels && (
@@ -90,7 +109,7 @@ export function SideMenu({ showsLabels, onNavigate }: SideMenuProps) {
           </Column>
         )}
       </Row>
-      <ScrollView contentContainerStyle={styles.links}>
+      <ScrollView contentContainerStyle={!showsCaptions && styles.links}>
         {MENU_ENTRIES.filter(({ permission }) => !permission || isAllowed(permission)).map(
           (entry) => (
             <MenuLink
@@ -99,6 +118,7 @@ export function SideMenu({ showsLabels, onNavigate }: SideMenuProps) {
               count={entry.count && counts?.[entry.count]}
               isActive={entry === activeEntry}
               showsLabels={showsLabels}
+              showsCaptions={showsCaptions}
               onNavigate={onNavigate}
             />
           ),
@@ -146,6 +166,17 @@ const useStyles = createStyles((colors) => ({
     paddingRight: SPACE.sm,
     borderRadius: CORNER.control,
   },
+  captionedMenu: { width: 92, alignItems: 'center' },
+  captionedLink: {
+    flexDirection: 'column',
+    justifyContent: 'center',
+    width: 84,
+    minHeight: 54,
+    paddingLeft: 0,
+    paddingRight: 0,
+  },
+  caption: { fontSize: 11 },
+  insetCount: { right: 4 },
   activeLink: { backgroundColor: colors.tint },
   activeDot: {
     position: 'absolute',

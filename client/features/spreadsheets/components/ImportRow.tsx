@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import {
   AppText,
   Button,
+  CheckboxRow,
   Column,
   FieldRow,
   FormDialog,
@@ -25,17 +26,26 @@ interface ImportRowProps {
   summary: string;
   badge?: ReactNode;
   disabled: boolean;
-  onEdit: (cells: CheckedRow['cells']) => void;
+  countSimilarRows: () => number;
+  onEdit: (cells: CheckedRow['cells'], appliesToSimilarRows: boolean) => void;
   onLeaveOut: () => void;
 }
 
-function RowDialog({ row, columns, onEdit, onClose }: ImportRowProps & { onClose: () => void }) {
+function RowDialog({
+  row,
+  columns,
+  countSimilarRows,
+  onEdit,
+  onClose,
+}: ImportRowProps & { onClose: () => void }) {
   const t = useSpreadsheetStrings();
   const language = useLanguage();
   const [cells, setCells] = useState(row.cells);
+  const [appliesToSimilarRows, setAppliesToSimilarRows] = useState(false);
+  const [similarRowCount] = useState(countSimilarRows);
   function submit() {
     onClose();
-    onEdit(cells);
+    onEdit(cells, appliesToSimilarRows);
   }
   return (
     <FormDialog
@@ -43,6 +53,13 @@ function RowDialog({ row, columns, onEdit, onClose }: ImportRowProps & { onClose
       form={{ submit, isDirty: cells !== row.cells, isPending: false, error: null }}
       onClose={onClose}
     >
+      {similarRowCount > 0 && (
+        <CheckboxRow
+          label={t('applyToSimilar', { count: similarRowCount })}
+          value={appliesToSimilarRows}
+          onChange={setAppliesToSimilarRows}
+        />
+      )}
       <FieldRow>
         {Object.entries(columns).map(([column, { label }]) => (
           <TextField

@@ -6,6 +6,7 @@ import {
   AppText,
   Button,
   Card,
+  ConfirmDialog,
   EmptyHint,
   FailureNotice,
   Notice,
@@ -22,6 +23,7 @@ import { showToast } from '@/shared/toast';
 import { useAsyncAction } from '@/shared/useAsyncAction';
 import { goBack } from '@/shared/useRouteParam';
 import { useSpreadsheetStrings } from '../locales';
+import { applyRowEdit, findSimilarRows, restoreRows } from '../rowEdits';
 import { pickAndPreviewFile, type PreviewEndpoint } from '../services/spreadsheet.service';
 import { ImportRow } from './ImportRow';
 
@@ -54,6 +56,7 @@ export function ImportWorkflow<Row extends CheckedRow>({
   const { formatDay } = useFormat();
   const [rows, setRows] = useState<CheckedRow[]>([]);
   const [preview, setPreview] = useState<Awaited<ReturnType<typeof pickAndPreviewFile>>>();
+  const [isLeaving, setIsLeaving] = useState(false);
   const confirmation = useApiMutation(endpoints.confirm);
   const upload = useMutation({
     mutationFn: () => pickAndPreviewFile(endpoints.preview),
@@ -98,10 +101,17 @@ export function ImportWorkflow<Row extends CheckedRow>({
         leftOutCount > 0 && t('leftOutCount', { count: leftOutCount }),
         t('nothingWritten'),
       )}
-      onBack={leaveScreen}
+      onBack={preview && rows !== preview.rows ? () => setIsLeaving(true) : leaveScreen}
       actions={
         preview && (
           <>
+            {leftOutCount > 0 && (
+              <Button
+                variant="bare"
+                label={t('putBack')}
+                onPress={() => check.run(restoreRows(preview.rows, rows))}
+              />
+            )}
             <Button {...chooseAction} />
             <SubmitButton
               form={{ ...confirmation, submit: confirmImport }}
@@ -147,8 +157,9 @@ export function ImportWorkflow<Row extends CheckedRow>({
                   columns={props.columns}
                   {...props.describeRow(row as Row)}
                   disabled={check.isPending}
-                  onEdit={(cells) =>
-                    check.run(rows.map((other) => (other === row ? { ...row, cells } : other)))
+                  countSimilarRows={() => findSimilarRows(rows, row).size}
+                  onEdit={(cells, appliesToSimilarRows) =>
+                    check.run(applyRowEdit(rows, row, cells, appliesToSimilarRows))
                   }
                   onLeaveOut={() => check.run(rows.filter((other) => other !== row))}
                 />
@@ -159,6 +170,13 @@ export function ImportWorkflow<Row extends CheckedRow>({
           <EmptyHint icon="file-text" text={props.hint} action={chooseAction} />
         )}
       </Card>
+      {isLeaving && (
+        <ConfirmDialog
+          title={t('leaveImport')}
+          confirm={{ label: t('leave'), onPress: leaveScreen }}
+          onClose={() => setIsLeaving(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,5 +1,7 @@
+import { shiftDay } from '@loquat/domain/common/days';
 import { ROLES } from '@loquat/domain/staff/permissions';
 import { staffApi, type Staff } from '@loquat/domain/staff/staff.api';
+import { useWatch } from 'react-hook-form';
 import {
   FormChoice,
   FormDialog,
@@ -8,8 +10,10 @@ import {
   FormText,
   toOptions,
 } from '@/components/ui';
+import { ExistingBookingsNotice } from '@/features/appointments/components/ExistingBookingsNotice';
 import { useApiForm } from '@/shared/forms/useApiForm';
 import { useCommonStrings } from '@/shared/i18n/locales';
+import { useStaffSession } from '@/shared/session/useStaffSession';
 import { useStaffStrings } from '../locales';
 
 export function InviteDialog({ onClose }: { onClose: () => void }) {
@@ -47,6 +51,8 @@ export function EditStaffDialog({ staff, onClose }: { staff: Staff; onClose: () 
   const common = useCommonStrings();
   const form = useApiForm(staffApi.update, { defaultValues: staff, onSuccess: onClose });
   const { control } = form;
+  const isActive = useWatch({ control, name: 'active' });
+  const { today } = useStaffSession();
   const roles = toOptions(ROLES, t);
   return (
     <FormDialog title={staff.name} form={form} onClose={onClose}>
@@ -59,6 +65,12 @@ export function EditStaffDialog({ staff, onClose }: { staff: Staff; onClose: () 
         options={roles}
       />
       <FormSwitch control={control} name="active" label={t('active')} hint={t('activeHint')} />
+      {!isActive && (
+        <ExistingBookingsNotice
+          doctorId={staff.id}
+          period={{ from: today, to: shiftDay(today, 30) }}
+        />
+      )}
     </FormDialog>
   );
 }

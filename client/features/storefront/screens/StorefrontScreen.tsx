@@ -1,3 +1,4 @@
+import { formatPhone } from '@loquat/domain/common/formatting';
 import { storefrontApi, type Storefront } from '@loquat/domain/storefront/storefront.api';
 import {
   Card,
@@ -23,7 +24,10 @@ function ProfileCards({ storefront, canEdit }: { storefront: Storefront; canEdit
   const t = useStorefrontStrings();
   const { introduction, phone } = storefront;
   const update = useApiMutation(storefrontApi.update);
-  const form = useApiForm(storefrontApi.update, { defaultValues: { introduction, phone } });
+  const form = useApiForm(storefrontApi.update, {
+    defaultValues: { introduction, phone: phone && formatPhone(phone) },
+    storageName: 'storefront',
+  });
   const field = { control: form.control, readOnly: !canEdit };
   return (
     <>

@@ -16,7 +16,6 @@ import {
 } from '@/components/ui';
 import { useApiForm } from '@/shared/forms/useApiForm';
 import { useLanguage } from '@/shared/i18n/i18n';
-import { useStaffSession } from '@/shared/session/useStaffSession';
 import { useTemplateStrings } from '../locales';
 
 interface TemplateDialogProps {
@@ -29,9 +28,11 @@ interface TemplateDialogProps {
 export function TemplateDialog({ template, onSaved, onClose }: TemplateDialogProps) {
   const t = useTemplateStrings();
   const language = useLanguage();
-  const { clinic } = useStaffSession();
   const form = useApiForm(template.builtIn ? templateApi.create : templateApi.update, {
-    defaultValues: { ...template, name: template.builtIn ? clinic.name : template.name },
+    defaultValues: {
+      ...template,
+      name: template.builtIn ? t('adaptedName', { name: template.name }) : template.name,
+    },
     onSuccess: onSaved,
   });
   const { control } = form;

@@ -4,8 +4,9 @@ import { Button, Column, Dialog, EmptyHint, ListRow, QueryView } from '@/compone
 import { toPrescriptionDraft } from '@/features/prescriptions/draftEdits';
 import { usePrescriptionFormat } from '@/features/prescriptions/hooks/usePrescriptionFormat';
 import { useFormat } from '@/shared/i18n/useFormat';
+import { showToast } from '@/shared/toast';
 import { useVisitStrings } from '../locales';
-import { editDraft } from '../services/draft.service';
+import { editDraft, getDraft } from '../services/draft.service';
 import { usePatientVisits } from '../services/visit.service';
 import { VisitRecord } from './VisitRecord';
 
@@ -13,6 +14,10 @@ const SHOWN_VISIT_COUNT = 10;
 
 function listIssuedPrescriptions({ prescriptions }: Visit) {
   return prescriptions.filter(({ status }) => status !== 'cancelled');
+}
+
+function serializeItemIds({ lines }: { lines: { itemId: string }[] }): string {
+  return lines.map((line) => line.itemId).join();
 }
 
 interface EarlierVisitsProps {
@@ -36,7 +41,12 @@ export const EarlierVisits = memo(function EarlierVisits({
   const openedVisit = closedVisits.find(({ id }) => id === openedId);
 
   function repeatVisit(earlier: Visit) {
-    const copies = listIssuedPrescriptions(earlier).map(toPrescriptionDraft);
+    // A second tap must not double the medicine.
+    const draftedContents = new Set(getDraft(visit).prescriptions.map(serializeItemIds));
+    const copies = listIssuedPrescriptions(earlier)
+      .filter((prescription) => !draftedContents.has(serializeItemIds(prescription)))
+      .map(toPrescriptionDraft);
+    if (copies.length === 0) return showToast(t('alreadyRepeated'));
     editDraft(visit, ({ prescriptions, texts }) => ({
       prescriptions: [...prescriptions.filter(({ lines }) => lines.length > 0), ...copies],
       texts: { ...texts, diagnosis: texts.diagnosis || earlier.diagnosis },

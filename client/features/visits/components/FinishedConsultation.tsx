@@ -31,9 +31,9 @@ function FollowUpOffer({ visit }: { visit: VisitDetail }) {
   const followUpStrings = useFollowUpStrings();
   const { formatDay } = useFormat();
   const { id: visitId, patientId, date, prescriptions } = visit;
-  const planned = useApiQuery(followUpApi.list, { patientId }).data?.items.find(
-    (followUp) => followUp.visitId === visitId,
-  );
+  const followUps = useApiQuery(followUpApi.list, { patientId }).data?.items;
+  const planned = followUps?.find((followUp) => followUp.visitId === visitId);
+  const upcoming = followUps?.find(({ status, due }) => status === 'due' && due > date);
   const medicineEndDay =
     prescriptions.length > 0
       ? shiftDay(date, Math.max(...prescriptions.map(countCourseDays)))
@@ -58,6 +58,13 @@ function FollowUpOffer({ visit }: { visit: VisitDetail }) {
     );
   return (
     <Card title={t('followUp')}>
+      {upcoming && (
+        <Notice
+          tone="info"
+          icon="calendar"
+          text={t('followUpPlanned', { day: formatDay(upcoming.due) })}
+        />
+      )}
       <FollowUpFields control={form.control} medicineEndDay={medicineEndDay} />
       <FailureNotice error={form.error} />
       <Row justify="flex-end">

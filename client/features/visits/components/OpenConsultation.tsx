@@ -1,17 +1,20 @@
 import { sumAmounts } from '@loquat/domain/common/decimal';
 import type { PrescriptionDraft } from '@loquat/domain/visits/draft';
 import { visitApi, type VisitDetail } from '@loquat/domain/visits/visit.api';
+import { vitalsInput } from '@loquat/domain/visits/vitals';
 import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, Card, Column, Icon, Notice, Row, ScrollArea } from '@/components/ui';
 import { PrescribeButton } from '@/features/prescriptions/components/PrescribeButton';
 import { PrescriptionEditor } from '@/features/prescriptions/components/PrescriptionEditor';
+import { SentBackNotices } from '@/features/prescriptions/components/SentBackNotices';
 import { usePrescriptionEditor } from '@/features/prescriptions/hooks/usePrescriptionEditor';
 import { useApiMutation } from '@/shared/api/useApiMutation';
 import { useCommonStrings } from '@/shared/i18n/locales';
 import { useFormat } from '@/shared/i18n/useFormat';
 import { useIsOffline } from '@/shared/offline/connectivity';
 import { useLayout } from '@/shared/theme';
+import { showToast } from '@/shared/toast';
 import { useVisitStrings } from '../locales';
 import {
   editDraft,
@@ -22,8 +25,10 @@ import {
 } from '../services/draft.service';
 import { ChargeList, usePricedCharges } from './ChargeList';
 import { ConsultationFrame } from './ConsultationFrame';
+import { ConsultationMenu } from './ConsultationMenu';
 import { EarlierVisits } from './EarlierVisits';
 import { OpenFollowUps } from './OpenFollowUps';
+import { RecentNotes } from './RecentNotes';
 import { RecordFields, VitalFields } from './RecordFields';
 
 function SaveStatus({ visitId }: { visitId: string }) {
@@ -59,6 +64,12 @@ export function OpenConsultation({ visit }: { visit: VisitDetail }) {
   });
   const total = sumAmounts([editor.total, ...charges.map((charge) => charge.amount ?? 0)]);
 
+  function checkVitals(): boolean {
+    const { success } = vitalsInput.safeParse(getDraft(visit).vitals);
+    if (!success) showToast(t('fixVitals'));
+    return success;
+  }
+
   function finishVisit(confirmedWarnings: string[]) {
     const { texts, vitals } = getDraft(visit);
     const { complaint = '', diagnosis = '', notes, ...fields } = texts;
@@ -75,6 +86,7 @@ export function OpenConsultation({ visit }: { visit: VisitDetail }) {
       confirmedWarnings,
       prescriptions: editor.filledDrafts,
       draftVersion: getDraftVersion(visit),
+      shownAllergies: visit.patient.allergies,
     });
   }
 
@@ -89,7 +101,12 @@ export function OpenConsultation({ visit }: { visit: VisitDetail }) {
     </>
   );
   const followUps = <OpenFollowUps visit={visit} completedIds={completedFollowUpIds} />;
-  const earlierVisits = <EarlierVisits visit={visit} onRepeated={editor.selectPrescription} />;
+  const earlierVisits = (
+    <>
+      <RecentNotes patientId={visit.patientId} />
+      <EarlierVisits visit={visit} onRepeated={editor.selectPrescription} />
+    </>
+  );
 
   return (
     <ConsultationFrame
@@ -101,15 +118,18 @@ export function OpenConsultation({ visit }: { visit: VisitDetail }) {
             <AppText variant="label">{t('visitTotal')}</AppText>
             <AppText variant="heading">{formatMoney(total)}</AppText>
           </Column>
+          <ConsultationMenu visit={visit} />
           <PrescribeButton
             label={t('finish')}
             editor={editor}
             busy={finishing.isPending || finishing.isSuccess}
+            checkForm={checkVitals}
             onPrescribe={finishVisit}
           />
         </>
       }
     >
+      <SentBackNotices />
       {isWide ? (
         <Row flex={1} gap="lg" align="stretch">
           <Card title={t('record')} style={styles.recordColumn}>

@@ -6,6 +6,7 @@ import type { Prescription } from '@loquat/domain/prescriptions/prescription.sch
 import { listRecordEntries, toRecordTexts } from '@loquat/domain/visits/record';
 import { visitApi, type Visit } from '@loquat/domain/visits/visit.api';
 import { formatVitals } from '@loquat/domain/visits/vitals';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import {
   AppText,
@@ -39,7 +40,14 @@ function RecordEntry({ label, text }: { label: string; text: string }) {
   ) : null;
 }
 
-function IssuedPrescription({ prescription }: { prescription: Prescription }) {
+function IssuedPrescription({
+  prescription,
+  canCorrect,
+}: {
+  prescription: Prescription;
+  canCorrect: boolean;
+}) {
+  const t = usePrescriptionStrings();
   const common = useCommonStrings();
   const language = useLanguage();
   const { formatSize } = usePrescriptionFormat();
@@ -67,6 +75,13 @@ function IssuedPrescription({ prescription }: { prescription: Prescription }) {
         <PrescriptionStatusBadge prescription={prescription} />
         <Money value={total} />
         <IconButton {...printAction} />
+        {canCorrect && prescription.status !== 'dispensed' && (
+          <IconButton
+            icon="edit-2"
+            label={t('reissue')}
+            onPress={() => router.navigate(`/reissue/${prescription.id}`)}
+          />
+        )}
       </ListRow>
       <AppText selectable>{contents}</AppText>
     </Column>
@@ -77,10 +92,15 @@ function AddendumDialog({ id, onClose }: { id: string; onClose: () => void }) {
   const t = useVisitStrings();
   const form = useApiForm(visitApi.addAddendum, {
     defaultValues: { id, text: '' },
+    storageName: `addendum:${id}`,
     onSuccess: onClose,
   });
+  function discard() {
+    form.reset();
+    onClose();
+  }
   return (
-    <FormDialog title={t('addAddendum')} form={form} onClose={onClose}>
+    <FormDialog title={t('addAddendum')} form={form} onClose={discard}>
       <FormText
         control={form.control}
         name="text"
@@ -119,7 +139,11 @@ export function VisitRecord({ visit }: { visit: Visit }) {
           .join('\n')}
       />
       {visit.prescriptions.map((prescription) => (
-        <IssuedPrescription key={prescription.id} prescription={prescription} />
+        <IssuedPrescription
+          key={prescription.id}
+          prescription={prescription}
+          canCorrect={canCorrect}
+        />
       ))}
       {visit.addenda.map(({ id, text, authorName, createdAt }) => (
         <RecordEntry

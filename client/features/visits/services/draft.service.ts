@@ -1,18 +1,11 @@
-import type { DraftVersion, VisitDraft } from '@loquat/domain/visits/draft';
+import { EMPTY_DRAFT, type DraftVersion, type VisitDraft } from '@loquat/domain/visits/draft';
+import { listChangedParts } from '@loquat/domain/visits/draftMerge';
 import type { SavedDraft, VisitDetail } from '@loquat/domain/visits/visit.api';
 import { randomUUID } from 'expo-crypto';
 import { useLanguage } from '@/shared/i18n/i18n';
 import { putOutboxEntry, useOutboxStore } from '@/shared/offline/outboxStore';
 
 type OutboxState = ReturnType<typeof useOutboxStore.getState>;
-
-const EMPTY_DRAFT: VisitDraft = {
-  texts: {},
-  vitals: {},
-  prescriptions: [],
-  charges: [],
-  completedFollowUpIds: [],
-};
 
 /** The last version that this run of the app produced, by visit id. */
 const lastVersions = new Map<string, DraftVersion>();
@@ -53,7 +46,11 @@ export function editDraft(
   visit: VisitDetail,
   getChanges: (draft: VisitDraft) => Partial<VisitDraft>,
 ): void {
-  const draft = getCurrentDraft(useOutboxStore.getState(), visit);
+  const previousDraft = getDraft(visit);
+  const draft = { ...previousDraft, ...getChanges(previousDraft) };
+  const unsentParts =
+    findUnsentDraft(useOutboxStore.getState(), visit.id)?.input.changedParts ?? [];
+  const changedParts = [...new Set([...unsentParts, ...listChangedParts(previousDraft, draft)])];
   const previousVersion = getDraftVersion(visit);
   const version = { ...previousVersion, sequence: previousVersion.sequence + 1 };
   lastVersions.set(visit.id, version);
@@ -66,7 +63,8 @@ export function editDraft(
       id: visit.id,
       language: useLanguage.getState(),
       version,
-      draft: { ...draft, ...getChanges(draft) },
+      draft,
+      changedParts,
     },
   });
 }

@@ -47,3 +47,11 @@ test('ranks exact initials before a prefix, and a prefix before a substring', ()
 test.for(['1380013800', '138001380000', '13800138000.0'])('refuses the phone %s', (input) => {
   expect(phoneField.safeParse(input).success).toBe(false);
 });
+
+test('an exact match outranks a preferred substring match', () => {
+  const rows = [
+    { searchText: 'lhqwjn', isPreferred: true },
+    { searchText: 'hq', isPreferred: false },
+  ];
+  expect(searchRows(rows, 'hq', (row) => row.isPreferred)[0].searchText).toBe('hq');
+});

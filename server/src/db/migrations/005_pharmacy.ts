@@ -39,6 +39,8 @@ create table batches (
   foreign key (clinic_id, item_id) references items (clinic_id, id)
 ) with (fillfactor = 85);
 create index on batches (item_id, received_at);
+create index on batches (clinic_id, upper(batch_no));
+create index on batches (clinic_id) where held;
 create index on batches (item_id) where has_stock;
 create index on batches (clinic_id, expiry) where has_stock;
 

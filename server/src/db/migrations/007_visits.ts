@@ -27,9 +27,9 @@ create table visit_drafts (
   clinic_id uuid not null,
   draft jsonb not null,
   draft_revision int not null,
-  last_editor_id uuid,
+  part_changes jsonb not null,
   editors jsonb not null,
-  foreign key (clinic_id, visit_id) references visits (clinic_id, id)
+  foreign key (clinic_id, visit_id) references visits (clinic_id, id) on delete cascade
 );
 
 create table visit_addenda (

@@ -1,3 +1,4 @@
+import type { Appointment } from '@loquat/domain/appointments/appointment.api';
 import { toInstantRange } from '@loquat/domain/clinic/clinicDay';
 import type { PageInput } from '@loquat/domain/common/endpoint';
 import type { Period } from '@loquat/domain/common/period';
@@ -61,6 +62,36 @@ export function findOnlineBooking(
     .selectFrom('appointments')
     .select(['id', 'clinicId', 'status', 'statusToken'])
     .where((eb) => eb.and(filter))
+    .executeTakeFirst();
+}
+
+export function findTodaysBooking(
+  { db, clinic, today }: ClinicContext,
+  filter: Pick<Appointment, 'patientId' | 'doctorId'>,
+  statuses: readonly Appointment['status'][],
+) {
+  const { start, end } = toInstantRange({ from: today, to: today }, clinic.timeZone);
+  return db
+    .selectFrom('appointments')
+    .select('id')
+    .where((eb) => eb.and({ ...filter, clinicId: clinic.id }))
+    .where('status', 'in', statuses)
+    .where('start', '>=', start)
+    .where('start', '<', end)
+    .orderBy('start')
+    .executeTakeFirst();
+}
+
+export function findRecentRequest(
+  { db, clinic }: ClinicContext,
+  filter: Pick<Appointment, 'patientId' | 'doctorId' | 'start' | 'source'>,
+  since: Date,
+) {
+  return db
+    .selectFrom('appointments')
+    .select(['id', 'status', 'statusToken'])
+    .where((eb) => eb.and({ ...filter, clinicId: clinic.id, status: 'requested' }))
+    .where('createdAt', '>=', since.toISOString())
     .executeTakeFirst();
 }
 

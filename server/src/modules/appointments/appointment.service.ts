@@ -12,6 +12,7 @@ import { createTicket } from '../queue/ticket.service';
 import { getActiveDoctor } from '../staff/staff.service';
 import {
   findAppointment,
+  findTodaysBooking,
   insertAppointment,
   lockAppointment,
   markNoShows,
@@ -90,4 +91,15 @@ export async function markAppointmentArrived(context: ClinicContext, { id }: { i
   }
   const appointment = requireFound(await findAppointment(context, id));
   return { ...appointment, ticketNumber: ticket?.number ?? null };
+}
+
+/** A walk-in who has a booking with that doctor today has arrived for it. */
+export async function registerWalkIn(
+  context: ClinicContext,
+  input: { patientId: string; doctorId: string },
+) {
+  const booking = await findTodaysBooking(context, input, OPEN_STATUSES);
+  if (!booking) return createTicket(context, input);
+  await markAppointmentArrived(context, booking);
+  return findActiveTicket(context, input.patientId, input.doctorId);
 }

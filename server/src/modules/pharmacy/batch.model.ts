@@ -3,6 +3,7 @@ import type { ParsedInput } from '@loquat/domain/common/endpoint';
 import { normalizeSearchTerm } from '@loquat/domain/common/search';
 import type { StockBatch } from '@loquat/domain/pharmacy/allocation';
 import type { batchApi } from '@loquat/domain/pharmacy/batch.api';
+import { getLotKey, type Lot } from '@loquat/domain/pharmacy/lot';
 import { hasPermission } from '@loquat/domain/staff/permissions';
 import { sql, type Insertable, type Updateable } from 'kysely';
 import { buildBulkInsert } from '../../db/bulkInsert';
@@ -13,6 +14,10 @@ import type { BatchTable } from './pharmacy.tables';
 
 export const HAS_STOCK = sql<boolean>`batches.has_stock`;
 const ITEM_SEARCH_TEXT = sql<string>`(select search_text from items where id = batches.item_id)`;
+
+export function matchesBatchNo(batchNo: string) {
+  return sql<boolean>`upper(batches.batch_no) = upper(${batchNo})`;
+}
 
 function buildStockBatchQuery({ db, clinic }: ClinicContext) {
   return db
@@ -89,6 +94,23 @@ export function selectStockBatches(
     .where(matchesAnyId('itemId', itemIds))
     .where(HAS_STOCK)
     .execute();
+}
+
+/** Every delivery of the lot, empty ones included. */
+export function selectLotBatches(context: StaffContext, { itemId, batchNo }: Lot) {
+  return buildBatchQuery(context)
+    .where('itemId', '=', itemId)
+    .where(matchesBatchNo(batchNo))
+    .execute();
+}
+
+/** Maps the key of each held lot to the reason. */
+export async function selectHoldReasons(context: ClinicContext) {
+  const batches = await buildStockBatchQuery(context)
+    .select('holdReason')
+    .where((eb) => eb.ref('held'))
+    .execute();
+  return new Map(batches.map((batch) => [getLotKey(batch), batch.holdReason]));
 }
 
 export async function selectRecentSuppliers({ db, clinic }: ClinicContext) {

@@ -3,10 +3,11 @@ import type { ParsedInput } from '@loquat/domain/common/endpoint';
 import { positiveQuantityField } from '@loquat/domain/common/fields';
 import type { batchApi } from '@loquat/domain/pharmacy/batch.api';
 import { isExpired } from '@loquat/domain/pharmacy/expiry';
+import { getLotKey } from '@loquat/domain/pharmacy/lot';
 import { convertPacksToUnits } from '@loquat/domain/pharmacy/packs';
 import type { StaffContext } from '../../shared/context';
 import { createFieldError, DomainError } from '../../shared/errors';
-import { insertBatches, selectBatchesByIds, type NewBatch } from './batch.model';
+import { insertBatches, selectBatchesByIds, selectHoldReasons, type NewBatch } from './batch.model';
 import { lockItems } from './item.model';
 import { requireActiveItem } from './item.service';
 import { insertStockMoves } from './stockMove.model';
@@ -23,7 +24,11 @@ export async function receiveBatches(
     throw new DomainError('EXPIRED_BATCH_UNCONFIRMED', { batchNumbers });
   }
 
-  const receipts = lines.map((line) => ({ ...line, id: randomUUID() }));
+  const holdReasons = await selectHoldReasons(context);
+  const receipts = lines.map((line) => {
+    const holdReason = line.holdReason || (holdReasons.get(getLotKey(line)) ?? '');
+    return { ...line, id: randomUUID(), holdReason, held: holdReason !== '' };
+  });
   await insertBatches(
     context,
     receipts.map(({ qty, ...batch }) => batch),

@@ -2,9 +2,14 @@ import { getClinicDay } from '@loquat/domain/clinic/clinicDay';
 import { shiftDay } from '@loquat/domain/common/days';
 import { calculateAmount, Decimal } from '@loquat/domain/common/decimal';
 import { compareAllocationOrder } from '@loquat/domain/pharmacy/allocation';
-import { calculateDailyUse, forecastBatches } from '@loquat/domain/pharmacy/forecast';
+import {
+  calculateDailyUse,
+  forecastBatches,
+  MIN_USAGE_WINDOW_DAYS,
+} from '@loquat/domain/pharmacy/forecast';
 import { planReorder } from '@loquat/domain/pharmacy/reorder';
 import type { ExpiryRow, ReorderRow } from '@loquat/domain/pharmacy/stock.api';
+import { subDays } from 'date-fns/subDays';
 import { groupBy, sortBy } from 'es-toolkit';
 import type { StaffContext } from '../../shared/context';
 import { selectAllBatchesInStock } from './batch.model';
@@ -42,9 +47,17 @@ function addCosts(row: ExpiryRow): ExpiryRow {
 export async function getExpiryForecast(context: StaffContext): Promise<{ items: ExpiryRow[] }> {
   const { stockedItemIds, forecastItem } = await loadForecaster(context);
   const lastWarningDay = shiftDay(context.today, context.clinic.expiryWarnDays);
+  const newSince = subDays(context.now, MIN_USAGE_WINDOW_DAYS).toISOString();
   const items = stockedItemIds
-    .flatMap((itemId) => forecastItem(itemId).forecasts)
-    .filter((row) => row.expiry <= lastWarningDay || row.unusedQty !== '0')
+    .map(forecastItem)
+    .flatMap(({ dailyUse, forecasts }) => {
+      // An item that has only just arrived is unused so far, but not yet idle.
+      const isForecastKnown = dailyUse.gt(0) || forecasts.some((row) => row.receivedAt < newSince);
+      return forecasts.filter(
+        (row) =>
+          row.expiry <= lastWarningDay || row.held || (isForecastKnown && row.unusedQty !== '0'),
+      );
+    })
     .sort(compareAllocationOrder)
     .map(addCosts);
   return { items };

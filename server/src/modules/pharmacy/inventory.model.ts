@@ -5,7 +5,7 @@ import type { itemApi, StockFilter } from '@loquat/domain/pharmacy/item.api';
 import { sql } from 'kysely';
 import { fetchPage, toSubstringPattern } from '../../db/queries';
 import type { ClinicContext } from '../../shared/context';
-import { HAS_STOCK } from './batch.model';
+import { HAS_STOCK, matchesBatchNo } from './batch.model';
 import { buildItemQuery } from './item.model';
 
 function sumStock(condition = sql`true`) {
@@ -51,7 +51,17 @@ function buildInventoryQuery(context: ClinicContext, filter?: StockFilter) {
 export function searchInventory(context: ClinicContext, input: ParsedInput<typeof itemApi.list>) {
   const term = normalizeSearchTerm(input.q ?? '');
   let query = buildInventoryQuery(context, input.filter).orderBy('searchText').orderBy('id');
-  if (term) query = query.where('searchText', 'like', toSubstringPattern(term));
+  // A recall notice names a batch number.
+  const itemIdsWithBatchNo = context.db
+    .selectFrom('batches')
+    .select('itemId')
+    .where('clinicId', '=', context.clinic.id)
+    .where(matchesBatchNo(input.q ?? ''));
+  if (term) {
+    query = query.where((eb) =>
+      eb('searchText', 'like', toSubstringPattern(term)).or('id', 'in', itemIdsWithBatchNo),
+    );
+  }
   if (input.kind) query = query.where('kind', '=', input.kind);
   return fetchPage(query, input);
 }

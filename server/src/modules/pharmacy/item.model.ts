@@ -1,3 +1,4 @@
+import type { ItemInput } from '@loquat/domain/pharmacy/item.api';
 import { expressionBuilder, sql, type Expression, type Insertable, type Updateable } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import { buildBulkInsert } from '../../db/bulkInsert';
@@ -9,6 +10,16 @@ import type { ItemTable } from './pharmacy.tables';
 /** Includes deleted items. */
 export function buildItemQuery({ db, clinic }: ClinicContext) {
   return db.selectFrom('items').selectAll('items').where('items.clinicId', '=', clinic.id);
+}
+
+export function findIdenticalItem(
+  context: ClinicContext,
+  { name, strength = '', maker = '' }: ItemInput,
+) {
+  return buildItemQuery(context)
+    .where((eb) => eb.and({ name, strength, maker }))
+    .where('deletedAt', 'is', null)
+    .executeTakeFirst();
 }
 
 /** An `item` column for another table's query. `itemId` refers to the outer row. */

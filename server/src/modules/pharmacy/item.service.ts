@@ -9,7 +9,13 @@ import { createFieldError, DomainError, requireFound } from '../../shared/errors
 import { buildItemSearchText } from '../../shared/searchText';
 import { cancelPendingPrescriptions } from '../prescriptions/prescriptionWrite.model';
 import { findItemWithStock, selectCatalog, selectPendingQuantities } from './inventory.model';
-import { hasItemBeenUsed, insertItems, lockItemExclusively, updateItemRow } from './item.model';
+import {
+  findIdenticalItem,
+  hasItemBeenUsed,
+  insertItems,
+  lockItemExclusively,
+  updateItemRow,
+} from './item.model';
 
 export function requireActiveItem<Row extends Pick<Item, 'id' | 'name' | 'deletedAt'>>(
   row: Row | undefined,
@@ -49,6 +55,12 @@ export async function createItems(context: ClinicContext, inputs: (ItemInput & {
 }
 
 export async function createItem(context: ClinicContext, input: ItemInput) {
+  if (await findIdenticalItem(context, input)) {
+    throw createFieldError('name', {
+      en: 'An item with this name, strength and maker already exists.',
+      zh: '已有名称、规格和厂家都相同的品种。',
+    });
+  }
   const id = randomUUID();
   await createItems(context, [{ ...input, id }]);
   return findItemWithStock(context, { id });

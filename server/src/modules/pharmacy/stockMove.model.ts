@@ -1,7 +1,9 @@
+import type { Lot } from '@loquat/domain/pharmacy/lot';
 import { sql, type Insertable } from 'kysely';
 import { buildBulkInsert } from '../../db/bulkInsert';
 import type { ClinicContext, StaffContext } from '../../shared/context';
 import { embedPatientSummary } from '../patients/patient.model';
+import { matchesBatchNo } from './batch.model';
 import type { StockMoveTable } from './pharmacy.tables';
 
 export type NewStockMove = Omit<Insertable<StockMoveTable>, 'clinicId' | 'staffId' | 'at'>;
@@ -50,11 +52,7 @@ export function selectDispensedPicks(context: ClinicContext, prescriptionId: str
     .execute();
 }
 
-/** A recall concerns a maker's batch number, which may have arrived in several deliveries. */
-export function selectRecipients(
-  context: ClinicContext,
-  { itemId, batchNo }: { itemId: string; batchNo: string },
-) {
+export function selectRecipients(context: ClinicContext, { itemId, batchNo }: Lot) {
   return buildNetDispenseQuery(context)
     .innerJoin('prescriptions', 'prescriptions.id', 'stockMoves.refId')
     .innerJoin('visits', 'visits.id', 'prescriptions.visitId')
@@ -64,7 +62,7 @@ export function selectRecipients(
       eb.fn.max('stockMoves.at').as('lastDispensedAt'),
     ])
     .where('batches.itemId', '=', itemId)
-    .where('batches.batchNo', '=', batchNo)
+    .where(matchesBatchNo(batchNo))
     .groupBy('visits.patientId')
     .orderBy('lastDispensedAt', 'desc')
     .execute();

@@ -38,6 +38,16 @@ export async function dismissSentBack(context: StaffContext, { id }: { id: strin
   return null;
 }
 
+/** The original must be sent back or still waiting, so that the patient never gets both. */
+async function withdrawOriginal(context: StaffContext, visitId: string, id: string) {
+  if (await clearSentBack(context, visitId, id)) return;
+  const belongsToVisit = requireFound(await findPrescription(context, id)).visitId === visitId;
+  const cancellation = { cause: 'replaced', text: '', sentBack: false } as const;
+  if (!belongsToVisit || (await cancelPendingPrescriptions(context, { id }, cancellation)) === 0) {
+    throw new DomainError('PRESCRIPTION_NOT_REPLACEABLE');
+  }
+}
+
 export async function reissuePrescription(
   context: StaffContext,
   { visitId, replacesId, confirmedWarnings, ...input }: ParsedInput<typeof prescriptionApi.reissue>,
@@ -45,9 +55,7 @@ export async function reissuePrescription(
   const visit = await lockOwnVisit(context, visitId);
   if (visit.status === 'open') throw new DomainError('VISIT_OPEN');
   requireFound(await lockPatientForShare(context, visit.patientId));
-  if (replacesId && !(await clearSentBack(context, visitId, replacesId))) {
-    throw new DomainError('PRESCRIPTION_NOT_SENT_BACK');
-  }
+  if (replacesId) await withdrawOriginal(context, visitId, replacesId);
 
   const existingItemIds = (await selectVisitPrescriptions(context, [visitId]))
     .filter((prescription) => prescription.status !== 'cancelled')

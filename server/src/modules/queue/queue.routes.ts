@@ -1,11 +1,11 @@
 import { displayApi } from '@loquat/domain/queue/display.api';
 import { ticketApi } from '@loquat/domain/queue/ticket.api';
 import { defineRoute } from '../../shared/route';
+import { registerWalkIn } from '../appointments/appointment.service';
 import { getDisplayBoard, getDisplayLink, replaceDisplayKey } from './display.service';
 import {
   callNextTicket,
   callTicket,
-  createTicket,
   listTickets,
   markTicketLeft,
   moveTicket,
@@ -14,7 +14,7 @@ import {
 
 export const queueRoutes = [
   defineRoute(ticketApi.list, listTickets),
-  defineRoute(ticketApi.create, createTicket),
+  defineRoute(ticketApi.create, registerWalkIn),
   defineRoute(ticketApi.callNext, callNextTicket),
   defineRoute(ticketApi.call, callTicket),
   defineRoute(ticketApi.skip, skipTicket),

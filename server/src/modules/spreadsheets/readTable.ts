@@ -14,7 +14,11 @@ const LEGACY_EXCEL_SIGNATURE = 'd0cf11e0';
 
 async function readSheets(file: Buffer, columns: Columns) {
   const signature = file.toString('hex', 0, 4);
-  if (signature === LEGACY_EXCEL_SIGNATURE) throw new DomainError('SPREADSHEET_LEGACY_FORMAT');
+  // Many systems export an HTML or XML table under the name .xls.
+  const isMarkup = file.toString('utf8', 0, 100).trimStart().startsWith('<');
+  if (signature === LEGACY_EXCEL_SIGNATURE || isMarkup) {
+    throw new DomainError('SPREADSHEET_LEGACY_FORMAT');
+  }
   if (signature === ZIP_SIGNATURE) return readWorkbook(file);
   return [{ name: '', grid: readCsv(file, columns) }];
 }

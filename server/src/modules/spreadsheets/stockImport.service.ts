@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { ParsedInput } from '@loquat/domain/common/endpoint';
+import { getLotKey } from '@loquat/domain/pharmacy/lot';
 import type { importApi, SourceRow } from '@loquat/domain/spreadsheets/spreadsheet.api';
 import { checkStockRows } from '@loquat/domain/spreadsheets/stockRows';
 import { lockKey } from '../../db/queries';
 import type { ClinicContext, StaffContext } from '../../shared/context';
+import { selectStockBatches } from '../pharmacy/batch.model';
 import { receiveBatches } from '../pharmacy/delivery.service';
 import { selectCatalog } from '../pharmacy/inventory.model';
 import { lockItems } from '../pharmacy/item.model';
@@ -11,9 +13,21 @@ import { createItems, requireActiveItem } from '../pharmacy/item.service';
 import { requireNoProblems } from './import.service';
 import { recordImport } from './importedFile.model';
 
+const ALREADY_IN_STOCK = {
+  en: 'This batch is already in stock. The quantity will be added to it.',
+  zh: '该批号已有库存，导入后数量将累加。',
+};
+
 export async function checkStockImport(context: ClinicContext, { rows }: { rows: SourceRow[] }) {
   const checked = checkStockRows(rows, await selectCatalog(context), context.today);
-  return { rows: checked.map(({ row }) => row) };
+  const checkedRows = checked.map(({ row }) => row);
+  const itemIds = new Set(checkedRows.flatMap((row) => row.itemId ?? []));
+  const lotsInStock = new Set((await selectStockBatches(context, [...itemIds])).map(getLotKey));
+  for (const { itemId, batchNo, notices } of checkedRows) {
+    const isInStock = itemId && batchNo && lotsInStock.has(getLotKey({ itemId, batchNo }));
+    if (isInStock) notices.push(ALREADY_IN_STOCK);
+  }
+  return { rows: checkedRows };
 }
 
 export async function importStock(
@@ -36,8 +50,7 @@ export async function importStock(
     }
     const { batchNo, expiry, qty, unitCost } = row;
     if (item?.id && batchNo && expiry && qty && unitCost) {
-      const held = holdReason !== '';
-      batches.push({ itemId: item.id, batchNo, expiry, qty, unitCost, supplier, held, holdReason });
+      batches.push({ itemId: item.id, batchNo, expiry, qty, unitCost, supplier, holdReason });
     }
   }
 

@@ -2,11 +2,12 @@ import type { DoctorSchedule } from '@loquat/domain/appointments/appointment.api
 import { getClinicDay } from '@loquat/domain/clinic/clinicDay';
 import { shiftDay, type Day } from '@loquat/domain/common/days';
 import type { BookingRequest } from '@loquat/domain/storefront/storefront.api';
+import { subMinutes } from 'date-fns/subMinutes';
 import type { ClinicContext } from '../../shared/context';
 import { DomainError, requireFound } from '../../shared/errors';
 import { consumeRateLimits } from '../../shared/rateLimits';
 import { generateToken } from '../../shared/secrets';
-import { insertAppointment } from '../appointments/appointment.model';
+import { findRecentRequest, insertAppointment } from '../appointments/appointment.model';
 import { lockDoctorCalendar } from '../appointments/appointment.service';
 import { buildDaySlots, listSchedules } from '../appointments/schedule.service';
 import { lockPatientForShare, updatePatientRow } from '../patients/patient.model';
@@ -14,6 +15,7 @@ import { createPatient, findPatientMatches } from '../patients/patient.service';
 
 export const BOOKABLE_DAY_COUNT = 14;
 const MAX_DAILY_REQUESTS_PER_PHONE = 5;
+const RESUBMISSION_WINDOW_MINUTES = 5;
 
 type OnlineRequest = BookingRequest & {
   source: 'storefront' | 'channel';
@@ -66,6 +68,12 @@ export async function requestAppointment(context: ClinicContext, request: Online
   const patient = await findOrCreatePatient(context, request);
 
   await lockDoctorCalendar(context, doctorId);
+  // A form submitted twice. The window is short, because the answer holds the link that cancels.
+  const since = subMinutes(context.now, RESUBMISSION_WINDOW_MINUTES);
+  const filter = { patientId: patient.id, doctorId, start, source };
+  const earlierRequest = !webhookId && (await findRecentRequest(context, filter, since));
+  if (earlierRequest) return earlierRequest;
+
   const day = getClinicDay(start, context.clinic.timeZone);
   const slot = (await listOfferedSlots(context, schedule, day)).find(
     (offer) => offer.start === start,

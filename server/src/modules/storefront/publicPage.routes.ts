@@ -81,7 +81,7 @@ export function createPublicPageRouter(dependencies: Dependencies): Router {
       request.params.key,
     );
     response.setHeader('Cache-Control', 'no-store');
-    response.send(renderStatusPage(context, appointment, getLanguage(request)));
+    response.send(await renderStatusPage(context, appointment, getLanguage(request)));
   });
 
   router.post('/booking/:key', async (request, response) => {

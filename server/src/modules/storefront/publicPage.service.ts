@@ -14,7 +14,7 @@ import type { ClinicContext } from '../../shared/context';
 import { renderTemplate } from '../../shared/templates/renderTemplate';
 import { PUBLIC_TEXTS } from './locales';
 import { BOOKABLE_DAY_COUNT, listFreeSlots, listPublicSchedules } from './onlineBooking.service';
-import type { StorefrontProfile } from './storefront.model';
+import { selectStorefront, type StorefrontProfile } from './storefront.model';
 import { selectServices } from './storefrontService.model';
 
 export interface BookingPageState {
@@ -99,13 +99,17 @@ export async function renderBookingPage(context: ClinicContext, state: BookingPa
 }
 
 /** Shows nothing of the patient, because a link can be forwarded. */
-export function renderStatusPage(
-  { clinic }: ClinicContext,
+export async function renderStatusPage(
+  context: ClinicContext,
   { status, day, time, doctorName }: Appointment,
   language: Language,
 ) {
+  const { clinic } = context;
+  const profile = await selectStorefront(context);
   return renderPage('bookingStatusPage', language, {
     clinic,
+    profile,
+    clinicPhone: profile.published && profile.phone && formatPhone(profile.phone),
     status,
     statusText: PUBLIC_TEXTS[status][language],
     day: formatDay(day, language, 'long'),

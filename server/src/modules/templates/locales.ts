@@ -14,7 +14,7 @@ export const PRINT_TEXTS = {
   age: { en: 'Age', zh: '年龄' },
   recordNumber: { en: 'Record no.', zh: '病历号' },
   feeType: { en: 'Fee type', zh: '费别' },
-  feeTypeChoices: { en: '□ Self-pay □ Insured □ Other', zh: '□自费 □医保 □其他' },
+  feeTypeChoices: { en: '□Self-pay □Insured □Other', zh: '□自费 □医保 □其他' },
   department: { en: 'Department', zh: '科别' },
   date: { en: 'Date', zh: '日期' },
   insuranceNumber: { en: 'Insurance card', zh: '医保卡号' },

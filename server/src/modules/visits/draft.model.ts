@@ -1,12 +1,12 @@
 import type { ClinicContext } from '../../shared/context';
 import type { DraftState } from './visit.tables';
 
-const NO_DRAFT: DraftState = { draft: null, draftRevision: 0, lastEditorId: null, editors: [] };
+const NO_DRAFT: DraftState = { draft: null, draftRevision: 0, partChanges: [], editors: [] };
 
 export async function selectDraftState({ db, clinic }: ClinicContext, visitId: string) {
   const state = await db
     .selectFrom('visitDrafts')
-    .select(['draft', 'draftRevision', 'lastEditorId', 'editors'])
+    .select(['draft', 'draftRevision', 'partChanges', 'editors'])
     .where('clinicId', '=', clinic.id)
     .where('visitId', '=', visitId)
     .executeTakeFirst();
@@ -22,6 +22,7 @@ export async function upsertDraftState(
   const row = {
     ...state,
     draft: JSON.stringify(state.draft),
+    partChanges: JSON.stringify(state.partChanges),
     editors: JSON.stringify(state.editors),
   };
   await db

@@ -30,6 +30,8 @@ export async function finishVisit(context: StaffContext, input: FinishInput): Pr
   const { id, complaint, diagnosis, notes, fields, vitals, confirmedWarnings } = input;
   const visit = await lockOwnVisit(context, id);
   if (visit.status === 'closed') throw new DomainError('VISIT_CLOSED');
+  const { shownAllergies = visit.patient.allergies } = input;
+  if (shownAllergies !== visit.patient.allergies) throw new DomainError('ALLERGIES_CHANGED');
 
   const inputs = input.prescriptions.map((prescription, index) => ({
     ...prescription,

@@ -96,3 +96,7 @@ export async function updateVisitRow(
     .where('id', '=', id)
     .execute();
 }
+
+export async function deleteVisitRow({ db, clinic }: ClinicContext, id: string): Promise<void> {
+  await db.deleteFrom('visits').where('clinicId', '=', clinic.id).where('id', '=', id).execute();
+}

@@ -1,5 +1,6 @@
 import { visitApi } from '@loquat/domain/visits/visit.api';
 import { defineRoute } from '../../shared/route';
+import { abandonVisit } from './abandon.service';
 import { saveDraft } from './draft.service';
 import { finishVisit } from './finish.service';
 import { addAddendum, getVisitWithDraft, listVisits, startVisit } from './visit.service';
@@ -13,6 +14,7 @@ export const visitRoutes = [
   defineRoute(visitApi.start, startVisit),
   defineRoute(visitApi.saveDraft, saveDraft),
   defineRoute(visitApi.finish, finishVisit),
+  defineRoute(visitApi.abandon, abandonVisit),
   defineRoute(visitApi.addAddendum, addAddendum),
   defineRoute(visitApi.printRecord, renderRecord),
   defineRoute(visitApi.printBill, renderBill),

@@ -1,3 +1,4 @@
+import type { DraftPart } from '@loquat/domain/visits/draft';
 import type { Addendum, SavedDraft, Visit } from '@loquat/domain/visits/visit.api';
 import type { Generated } from 'kysely';
 import type { ClinicRow, Instant, Json } from '../../db/columns';
@@ -27,7 +28,8 @@ interface VisitChargeTable extends ClinicRow {
 }
 
 export interface DraftState extends SavedDraft {
-  lastEditorId: string | null;
+  /** The latest change of each part. `editedAt` is in epoch milliseconds. */
+  partChanges: { part: DraftPart; editorId: string; revision: number; editedAt: number }[];
   /** The highest sequence number received from each editor. */
   editors: { editorId: string; sequence: number }[];
 }
@@ -38,7 +40,7 @@ export interface VisitTables {
     visitId: string;
     draft: Json<DraftState['draft']>;
     draftRevision: number;
-    lastEditorId: string | null;
+    partChanges: Json<DraftState['partChanges']>;
     editors: Json<DraftState['editors']>;
   };
   visitAddenda: ClinicRow & {

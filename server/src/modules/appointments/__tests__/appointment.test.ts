@@ -1,7 +1,12 @@
 import { appointmentApi } from '@loquat/domain/appointments/appointment.api';
 import { ticketApi } from '@loquat/domain/queue/ticket.api';
 import { runConcurrently } from '@loquat/test/support/apiCaller';
-import { buildSlot, createAppointment, createPatient } from '@loquat/test/support/factories';
+import {
+  buildSlot,
+  createAppointment,
+  createPatient,
+  createTicket,
+} from '@loquat/test/support/factories';
 import { test } from '@loquat/test/support/serverTest';
 import { expect } from 'vitest';
 
@@ -80,4 +85,9 @@ test('arriving on another day frees the slot', async ({ clinic }) => {
   const { id } = await createAppointment(clinic, { dayOffset: 1 });
   await clinic.desk.call(appointmentApi.markArrived, { id });
   expect((await sendBooking(clinic, { dayOffset: 1 })).status).toBe(200);
+});
+
+test('a walk-in who has a booking today arrives for it', async ({ clinic }) => {
+  const { id, patient } = await createAppointment(clinic, { dayOffset: 0, time: '11:00' });
+  expect(await createTicket(clinic, { patient })).toMatchObject({ appointmentId: id });
 });

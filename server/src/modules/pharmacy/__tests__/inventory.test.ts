@@ -34,7 +34,7 @@ test.for([
 test('expired and held stock is on hand but not usable', async ({ clinic, item }) => {
   await receiveBatch(clinic, item, { qty: 1, expiry: clinic.getDay(0) });
   await receiveBatch(clinic, item, { qty: 10, expiry: clinic.getDay(-1) });
-  const { id } = await receiveBatch(clinic, item, { qty: 100 });
+  const { id } = await receiveBatch(clinic, item, { qty: 100, batchNo: 'R1' });
   await clinic.pharmacist.call(batchApi.update, { id, held: true, reason: 'Recall' });
   expect(await clinic.desk.list(itemApi.list, { filter: 'low' })).toMatchObject([
     { qtyOnHand: '111', usableQty: '1', expiredQty: '10' },

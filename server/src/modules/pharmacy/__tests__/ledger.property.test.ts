@@ -20,7 +20,7 @@ const OPERATIONS = {
       lines: [
         {
           itemId: item.id,
-          batchNo: 'B',
+          batchNo: `B${expiryOffset}`,
           expiry: clinic.getDay(expiryOffset),
           qty: qty * 4,
           unitCost: 1,
@@ -67,7 +67,7 @@ test(
     async function runSteps(steps) {
       const clinic = await createTestClinic(server);
       const { pharmacist } = clinic;
-      const items = [await createItem(clinic), await createItem(clinic)];
+      const items = [await createItem(clinic), await createItem(clinic, { name: 'Gauze' })];
       const seenMoveIds = new Set();
 
       for (const step of steps) {

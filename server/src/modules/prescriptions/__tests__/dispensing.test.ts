@@ -64,7 +64,9 @@ test('20 concurrent dispenses against stock for 5 give 15 named shortages', asyn
 });
 
 test('the same items in opposite orders do not deadlock', async ({ clinic }) => {
-  const items = await runConcurrently(6, () => createItem(clinic, { stock: 100 }));
+  const items = await runConcurrently(6, (index) =>
+    createItem(clinic, { name: `Item ${index}`, stock: 100 }),
+  );
   const lines = items.map((item) => buildLine(item, 1));
   const pending = await runConcurrently(20, (index) =>
     createPrescription(clinic, index % 2 ? lines : lines.toReversed()),

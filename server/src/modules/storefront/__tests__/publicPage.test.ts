@@ -112,3 +112,9 @@ test('requests are limited per IP address', async ({ storefront }) => {
   );
   expect(countStatuses(responses)).toEqual({ 303: 20, 429: 1 });
 });
+
+test('a form submitted twice makes one request', async ({ clinic, storefront }) => {
+  await storefront.postBooking();
+  await storefront.postBooking();
+  expect(await clinic.desk.list(appointmentApi.listRequests)).toHaveLength(1);
+});

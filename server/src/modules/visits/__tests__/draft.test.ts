@@ -1,4 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { staffApi } from '@loquat/domain/staff/staff.api';
+import { patientApi } from '@loquat/domain/patients/patient.api';
+import { ticketApi } from '@loquat/domain/queue/ticket.api';
 import { visitApi } from '@loquat/domain/visits/visit.api';
 import { buildDraft, startVisit } from '@loquat/test/support/factories';
 import { test as serverTest } from '@loquat/test/support/serverTest';
@@ -13,6 +16,15 @@ function createEditor({ doctor }, id) {
         language: 'en',
         draft: buildDraft({ notes }),
         version: { editorId, sequence, baseRevision },
+      }),
+    savePart: (part, changes, { sequence = 1, ageMs = 0 } = {}) =>
+      doctor.call(visitApi.saveDraft, {
+        id,
+        ageMs,
+        language: 'en',
+        changedParts: [part],
+        draft: { ...buildDraft({}), ...changes },
+        version: { editorId, sequence, baseRevision: 0 },
       }),
     finishVisit: (sequence, notes) =>
       doctor.call(visitApi.finish, {
@@ -53,15 +65,35 @@ test('a device that has seen the latest draft continues it', async ({ tablet, la
   expect(await laptop.saveDraft(1, 'continued', draftRevision)).toMatchObject({ outcome: 'saved' });
 });
 
-test("a draft that conflicts with another device's becomes an addendum", async ({
+test('edits of different parts on two devices are merged', async ({ tablet, laptop }) => {
+  await laptop.savePart('diagnosis', { texts: { diagnosis: 'Cold' } });
+  await tablet.savePart('notes', { texts: { notes: 'Off feeds' } }, { ageMs: 60_000 });
+  expect(await tablet.getVisit()).toMatchObject({
+    draft: { texts: { diagnosis: 'Cold', notes: 'Off feeds' } },
+    addenda: [],
+  });
+});
+
+test("typing over another device's text keeps that text as one addendum", async ({
   tablet,
   laptop,
 }) => {
-  await laptop.saveDraft(1, 'from the laptop');
-  await tablet.saveDraft(1, 'from the tablet');
+  await laptop.savePart('notes', { texts: { notes: 'from the laptop' } });
+  await tablet.savePart('notes', { texts: { notes: 'Mother' } });
+  await tablet.savePart('notes', { texts: { notes: 'Mother reports' } }, { sequence: 2 });
   expect(await tablet.getVisit()).toMatchObject({
-    draft: { texts: { notes: 'from the laptop' } },
-    addenda: [{ text: 'Notes: from the tablet' }],
+    draft: { texts: { notes: 'Mother reports' } },
+    addenda: [{ text: 'Notes: from the laptop' }],
+  });
+});
+
+test('an older offline edit does not replace a newer one', async ({ tablet, laptop }) => {
+  const buildCharges = (title) => ({ charges: [{ serviceId: randomUUID(), title, qty: 1 }] });
+  await laptop.savePart('charges', buildCharges('Cupping'));
+  await tablet.savePart('charges', buildCharges('Acupuncture'), { ageMs: 60_000 });
+  expect(await tablet.getVisit()).toMatchObject({
+    draft: { charges: [{ title: 'Cupping' }] },
+    addenda: [{ text: 'Drafted, not charged: Acupuncture × 1' }],
   });
 });
 
@@ -83,4 +115,47 @@ test("Finish keeps another device's unseen draft as an addendum", async ({ table
   expect((await tablet.finishVisit(1, 'final')).addenda).toMatchObject([
     { text: 'Notes: from the laptop' },
   ]);
+});
+
+test('Finish is refused if the allergies changed unseen', async ({ clinic, visit }) => {
+  await clinic.desk.call(patientApi.update, {
+    id: visit.patientId,
+    version: 1,
+    allergies: 'Penicillin',
+  });
+  const input = { id: visit.id, complaint: '', diagnosis: '', shownAllergies: '' };
+  expect((await clinic.doctor.send(visitApi.finish, input)).body.code).toBe('ALLERGIES_CHANGED');
+});
+
+test('abandoning an empty visit returns its patient to the queue', async ({
+  clinic,
+  visit,
+  tablet,
+}) => {
+  await tablet.saveDraft(1, ' ');
+  await clinic.doctor.call(visitApi.abandon, { id: visit.id });
+  expect(await clinic.desk.list(ticketApi.list)).toMatchObject([
+    { status: 'waiting', visitId: null },
+  ]);
+});
+
+test('a visit with text cannot be abandoned', async ({ clinic, visit, tablet }) => {
+  await tablet.saveDraft(1, 'Chest pain');
+  expect((await clinic.admin.send(visitApi.abandon, { id: visit.id })).body.code).toBe(
+    'VISIT_NOT_EMPTY',
+  );
+});
+
+test("an admin closes a former doctor's visit, and its text is kept", async ({
+  clinic,
+  visit,
+  tablet,
+}) => {
+  await tablet.saveDraft(1, 'Chest pain');
+  await clinic.admin.call(staffApi.update, { id: clinic.doctor.id, active: false });
+  await clinic.admin.call(visitApi.abandon, { id: visit.id, language: 'en' });
+  expect(await clinic.admin.call(visitApi.get, { id: visit.id })).toMatchObject({
+    status: 'closed',
+    addenda: [{ text: 'Notes: Chest pain' }],
+  });
 });
