@@ -36,7 +36,7 @@ export function QueryList<Row>({
 }: QueryListProps<Row>) {
   const isOffline = useIsOffline();
   const [isRefreshing, setIsRefreshing] = useState(false);
-  async function refresh() {
+  async function refreshList() {
     setIsRefreshing(true);
     await query.refetch();
     setIsRefreshing(false);
@@ -53,7 +53,7 @@ export function QueryList<Row>({
       onEndReached={query.hasNextPage ? () => query.fetchNextPage?.() : undefined}
       onEndReachedThreshold={1}
       refreshing={isRefreshing && !isOffline}
-      onRefresh={refresh}
+      onRefresh={refreshList}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

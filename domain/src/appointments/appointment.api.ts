@@ -3,11 +3,11 @@ import {
   defineEndpoints,
   emptyInput,
   idInput,
-  listOutput,
+  defineListOutput,
   pageInput,
-  pageOutput,
+  definePageOutput,
 } from '../common/endpoint';
-import { dayField, idField, instantField, textField } from '../common/fields';
+import { dayField, idField, instantField, defineTextField } from '../common/fields';
 import { limitPeriod, periodInput } from '../common/period';
 import { withMessage } from '../common/validationMessages';
 import { patientSummarySchema } from '../patients/patient.api';
@@ -77,7 +77,7 @@ export const appointmentApi = defineEndpoints({
     summary: 'List the appointments of some clinic days, after marking no-shows',
     access: 'readClinic',
     input: periodInput.superRefine(limitPeriod(62)),
-    output: listOutput(appointmentSchema),
+    output: defineListOutput(appointmentSchema),
   },
   listRequests: {
     method: 'get',
@@ -85,7 +85,7 @@ export const appointmentApi = defineEndpoints({
     summary: 'List the open requests of any day',
     access: 'readClinic',
     input: pageInput,
-    output: pageOutput(appointmentSchema),
+    output: definePageOutput(appointmentSchema),
   },
   listSlots: {
     method: 'get',
@@ -93,14 +93,14 @@ export const appointmentApi = defineEndpoints({
     summary: "List a doctor's slots of one day, inside and outside their hours",
     access: 'readClinic',
     input: z.object({ doctorId: idField, day: dayField }),
-    output: listOutput(slotSchema),
+    output: defineListOutput(slotSchema),
   },
   create: {
     method: 'post',
     path: '/appointments',
     summary: 'Book a confirmed appointment',
     access: 'editFrontDesk',
-    input: slotInput.safeExtend({ patientId: idField, reason: textField(500).default('') }),
+    input: slotInput.safeExtend({ patientId: idField, reason: defineTextField(500).default('') }),
     output: appointmentSchema,
   },
   reschedule: {
@@ -141,7 +141,7 @@ export const appointmentApi = defineEndpoints({
     summary: "List the active doctors' hours",
     access: 'readClinic',
     input: emptyInput,
-    output: listOutput(doctorScheduleSchema),
+    output: defineListOutput(doctorScheduleSchema),
   },
   updateSchedule: {
     method: 'patch',

@@ -2,10 +2,15 @@ import { getDay } from 'date-fns/getDay';
 import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
 import type { Day } from '../common/days';
-import { dayField, integerField, normalizeTypedText, requiredTextField } from '../common/fields';
+import {
+  dayField,
+  defineIntegerField,
+  normalizeTypedText,
+  defineRequiredTextField,
+} from '../common/fields';
 import { withMessage } from '../common/validationMessages';
 
-const timeField = requiredTextField(10)
+const timeField = defineRequiredTextField(10)
   .transform((text) => normalizeTypedText(text).padStart(5, '0'))
   .refine(
     (time) => /^([01]\d|2[0-3]):[0-5]\d$/.test(time),
@@ -34,7 +39,7 @@ const dayShiftsSchema = z
 export const scheduleInput = z.object({
   /** Seven lists of shifts, Monday first. */
   weeklyHours: z.array(dayShiftsSchema).length(7),
-  slotMinutes: integerField(5, 240),
+  slotMinutes: defineIntegerField(5, 240),
   daysOff: z.array(dayField).max(400),
   isPublic: z.boolean(),
 });

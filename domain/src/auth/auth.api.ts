@@ -1,7 +1,12 @@
 import { z } from 'zod';
 import { clinicSchema } from '../clinic/clinic.api';
 import { defineEndpoints, emptyInput, languageInput } from '../common/endpoint';
-import { normalizeTypedText, nullableField, phoneField, requiredTextField } from '../common/fields';
+import {
+  normalizeTypedText,
+  defineNullableField,
+  phoneField,
+  defineRequiredTextField,
+} from '../common/fields';
 import { LANGUAGES } from '../common/language';
 import { staffSchema } from '../staff/staff.api';
 
@@ -47,7 +52,7 @@ export const authApi = defineEndpoints({
     access: 'public',
     input: z.object({
       phone: phoneField,
-      code: requiredTextField(20).transform(normalizeTypedText),
+      code: defineRequiredTextField(20).transform(normalizeTypedText),
     }),
     output: sessionSchema.extend({ token: z.string() }),
   },
@@ -66,7 +71,7 @@ export const authApi = defineEndpoints({
     access: 'user',
     input: z.object({
       language: z.enum(LANGUAGES).optional(),
-      email: nullableField(z.string().trim().max(200).pipe(z.email())).optional(),
+      email: defineNullableField(z.string().trim().max(200).pipe(z.email())).optional(),
     }),
     output: userSchema,
   },

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { defineEndpoints, emptyInput, listOutput } from '../common/endpoint';
-import { dayField, idField, requiredTextField } from '../common/fields';
+import { defineEndpoints, emptyInput, defineListOutput } from '../common/endpoint';
+import { dayField, idField, defineRequiredTextField } from '../common/fields';
 import { linkSchema } from '../common/link';
 import { bookingRequestInput } from '../storefront/storefront.api';
 
@@ -39,14 +39,17 @@ export const channelApi = defineEndpoints({
     summary: "Signed webhook: list a day's free slots",
     access: 'public',
     input: z.object({ clinicId: idField, day: dayField }),
-    output: listOutput(offerSchema),
+    output: defineListOutput(offerSchema),
   },
   requestBooking: {
     method: 'post',
     path: '/channel/:clinicId/bookings',
     summary: 'Signed webhook: request an appointment. One `webhook-id` makes one booking',
     access: 'public',
-    input: bookingRequestInput.extend({ clinicId: idField, channelOpenId: requiredTextField(200) }),
+    input: bookingRequestInput.extend({
+      clinicId: idField,
+      channelOpenId: defineRequiredTextField(200),
+    }),
     output: z.object({ id: z.string(), status: z.string(), statusUrl: z.string() }),
   },
 });

@@ -1,11 +1,16 @@
 import { z } from 'zod';
 import { defineEndpoints, emptyInput } from '../common/endpoint';
-import { integerField, quantityField, requiredTextField, textField } from '../common/fields';
+import {
+  defineIntegerField,
+  quantityField,
+  defineRequiredTextField,
+  defineTextField,
+} from '../common/fields';
 import { addIssue } from '../common/validationMessages';
 import { extraRolesField, staffNameField, staffSchema } from '../staff/staff.api';
 
 /** Outputs the canonical IANA name, which JavaScript and PostgreSQL interpret alike. */
-const timeZoneField = requiredTextField(60)
+const timeZoneField = defineRequiredTextField(60)
   .regex(/^[A-Za-z]/)
   .transform((timeZone, context) => {
     try {
@@ -39,10 +44,10 @@ export const clinicSchema = z.object({
 export type Clinic = z.infer<typeof clinicSchema>;
 
 const clinicProfileInput = z.object({
-  name: requiredTextField(100),
-  province: requiredTextField(60),
-  city: requiredTextField(60),
-  address: textField(200).optional(),
+  name: defineRequiredTextField(100),
+  province: defineRequiredTextField(60),
+  city: defineRequiredTextField(60),
+  address: defineTextField(200).optional(),
   lat: z.number().min(-90).max(90).nullish(),
   lng: z.number().min(-180).max(180).nullish(),
   timeZone: timeZoneField,
@@ -76,10 +81,10 @@ export const clinicApi = defineEndpoints({
     input: clinicProfileInput
       .extend({
         currency: z.string().regex(/^[A-Z]{3}$/),
-        templateId: requiredTextField(40),
+        templateId: defineRequiredTextField(40),
         channelEnabled: z.boolean(),
         lowStockWarn: z.boolean(),
-        expiryWarnDays: integerField(0, 730),
+        expiryWarnDays: defineIntegerField(0, 730),
         defaultReorderLevel: quantityField,
       })
       .partial(),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Permission } from '../staff/permissions';
-import { idField, integerField } from './fields';
+import { idField, defineIntegerField } from './fields';
 import { LANGUAGES } from './language';
 
 /** `public` needs no token, `user` needs a token, and a permission needs active staff. */
@@ -55,8 +55,8 @@ export const DEFAULT_PAGE_SIZE = 50;
 
 /** Clients pass `nextCursor` back unchanged as `cursor`. */
 export const pageInput = z.object({
-  limit: integerField(1, 200).default(DEFAULT_PAGE_SIZE),
-  cursor: integerField(0, 10_000_000).default(0),
+  limit: defineIntegerField(1, 200).default(DEFAULT_PAGE_SIZE),
+  cursor: defineIntegerField(0, 10_000_000).default(0),
 });
 export type PageInput = z.output<typeof pageInput>;
 
@@ -65,11 +65,11 @@ export interface Page<Row> {
   nextCursor: string | null;
 }
 
-export function listOutput<Row extends z.ZodType>(row: Row) {
+export function defineListOutput<Row extends z.ZodType>(row: Row) {
   return z.object({ items: z.array(row) });
 }
 
-export function pageOutput<Row extends z.ZodType>(row: Row) {
+export function definePageOutput<Row extends z.ZodType>(row: Row) {
   return z.object({ items: z.array(row), nextCursor: z.string().nullable() });
 }
 

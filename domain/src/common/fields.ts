@@ -38,7 +38,7 @@ const numberText = z
 export const idField = z.guid().toLowerCase();
 
 /** Trimmed text that may be empty. PostgreSQL cannot store NUL or a lone surrogate. */
-export function textField(maxLength: number) {
+export function defineTextField(maxLength: number) {
   return z
     .string()
     .trim()
@@ -49,11 +49,11 @@ export function textField(maxLength: number) {
     );
 }
 
-export function requiredTextField(maxLength: number) {
-  return textField(maxLength).min(1);
+export function defineRequiredTextField(maxLength: number) {
+  return defineTextField(maxLength).min(1);
 }
 
-export function decimalField(maxDecimalPlaces: number, maximum: number) {
+export function defineDecimalField(maxDecimalPlaces: number, maximum: number) {
   return numberText
     .transform((text) => new Decimal(text))
     .refine(
@@ -70,18 +70,18 @@ export function decimalField(maxDecimalPlaces: number, maximum: number) {
     .transform((value) => value.toFixed());
 }
 
-export function positiveDecimalField(maxDecimalPlaces: number, maximum: number) {
-  return decimalField(maxDecimalPlaces, maximum).refine(
+export function definePositiveDecimalField(maxDecimalPlaces: number, maximum: number) {
+  return defineDecimalField(maxDecimalPlaces, maximum).refine(
     (value) => value !== '0',
     withMessage({ en: 'Must be more than 0.', zh: '必须大于 0。' }),
   );
 }
 
-export const quantityField = decimalField(3, 100_000_000);
-export const positiveQuantityField = positiveDecimalField(3, 100_000_000);
-export const unitPriceField = decimalField(4, 1_000_000);
+export const quantityField = defineDecimalField(3, 100_000_000);
+export const positiveQuantityField = definePositiveDecimalField(3, 100_000_000);
+export const unitPriceField = defineDecimalField(4, 1_000_000);
 
-export function integerField(minimum: number, maximum: number) {
+export function defineIntegerField(minimum: number, maximum: number) {
   return numberText
     .transform(Number)
     .refine(Number.isInteger, withMessage({ en: 'Enter a whole number.', zh: '请输入整数。' }))
@@ -101,7 +101,7 @@ export const instantField = z.iso
   .transform((instant) => new Date(instant).toISOString());
 
 /** Outputs E.164. A number without a country code is Chinese. */
-export const phoneField = requiredTextField(40).transform((text, context) => {
+export const phoneField = defineRequiredTextField(40).transform((text, context) => {
   const phone = parsePhoneNumberFromString(normalizeTypedText(text), {
     defaultCountry: 'CN',
     extract: false,
@@ -114,7 +114,7 @@ export const phoneField = requiredTextField(40).transform((text, context) => {
 });
 
 /** Reads a blank string as null, so that an emptied form field clears the stored value. */
-export function nullableField<Schema extends z.ZodType>(schema: Schema) {
+export function defineNullableField<Schema extends z.ZodType>(schema: Schema) {
   return z.preprocess(
     (value: z.input<Schema> | null) =>
       typeof value === 'string' && value.trim() === '' ? null : value,
@@ -122,5 +122,5 @@ export function nullableField<Schema extends z.ZodType>(schema: Schema) {
   );
 }
 
-export const reasonField = requiredTextField(500);
-export const searchField = textField(100);
+export const reasonField = defineRequiredTextField(500);
+export const searchField = defineTextField(100);

@@ -1,6 +1,12 @@
 import { z } from 'zod';
-import { defineEndpoints, idInput, pageInput, pageOutput } from '../common/endpoint';
-import { dayField, idField, integerField, nullableField, textField } from '../common/fields';
+import { defineEndpoints, idInput, pageInput, definePageOutput } from '../common/endpoint';
+import {
+  dayField,
+  idField,
+  defineIntegerField,
+  defineNullableField,
+  defineTextField,
+} from '../common/fields';
 import { patientSummarySchema } from '../patients/patient.api';
 
 /** `due` is `overdue` and `today` together. */
@@ -25,7 +31,7 @@ const followUpSchema = z.object({
 });
 export type FollowUp = z.infer<typeof followUpSchema>;
 
-const outcomeInput = idInput.extend({ outcome: textField(2000).default('') });
+const outcomeInput = idInput.extend({ outcome: defineTextField(2000).default('') });
 
 export const followUpApi = defineEndpoints({
   list: {
@@ -38,7 +44,7 @@ export const followUpApi = defineEndpoints({
       doctorId: idField.optional(),
       group: z.enum(FOLLOW_UP_GROUPS).optional(),
     }),
-    output: pageOutput(followUpSchema),
+    output: definePageOutput(followUpSchema),
   },
   create: {
     method: 'post',
@@ -48,10 +54,10 @@ export const followUpApi = defineEndpoints({
     input: z.object({
       patientId: idField,
       due: dayField,
-      note: textField(2000),
+      note: defineTextField(2000),
       visitId: idField.optional(),
-      doctorId: nullableField(idField).optional(),
-      repeatDays: nullableField(integerField(1, 730)).optional(),
+      doctorId: defineNullableField(idField).optional(),
+      repeatDays: defineNullableField(defineIntegerField(1, 730)).optional(),
     }),
     output: followUpSchema,
   },

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defineEndpoints, pageInput, pageOutput } from '../common/endpoint';
+import { defineEndpoints, pageInput, definePageOutput } from '../common/endpoint';
 import { idField } from '../common/fields';
 
 export const HISTORY_ENTITIES = ['patient', 'visit', 'prescription', 'staff', 'setting'] as const;
@@ -31,6 +31,6 @@ export const historyApi = defineEndpoints({
       patientId: idField.optional(),
       entity: z.enum(HISTORY_ENTITIES).optional(),
     }),
-    output: pageOutput(historyEntrySchema),
+    output: definePageOutput(historyEntrySchema),
   },
 });

@@ -1,14 +1,14 @@
 import { z } from 'zod';
-import { defineEndpoints, idInput, languageInput, listOutput } from '../common/endpoint';
-import { requiredTextField } from '../common/fields';
+import { defineEndpoints, idInput, languageInput, defineListOutput } from '../common/endpoint';
+import { defineRequiredTextField } from '../common/fields';
 
 export const ARTICLE_SECTIONS = ['veteran_doctors', 'chronic_prevention', 'other'] as const;
 export type ArticleSection = (typeof ARTICLE_SECTIONS)[number];
 
 const articleInput = z.object({
   section: z.enum(ARTICLE_SECTIONS),
-  title: requiredTextField(200),
-  body: requiredTextField(50_000),
+  title: defineRequiredTextField(200),
+  body: defineRequiredTextField(50_000),
 });
 export type ArticleInput = z.infer<typeof articleInput>;
 
@@ -26,7 +26,7 @@ export const articleApi = defineEndpoints({
     summary: "List the clinic's own articles, then the built-in ones in `language`",
     access: 'readClinic',
     input: languageInput.extend({ section: z.enum(ARTICLE_SECTIONS).optional() }),
-    output: listOutput(articleSchema),
+    output: defineListOutput(articleSchema),
   },
   create: {
     method: 'post',

@@ -1,15 +1,15 @@
 import { z } from 'zod';
-import { defineEndpoints, idInput, pageInput, pageOutput } from '../common/endpoint';
+import { defineEndpoints, idInput, pageInput, definePageOutput } from '../common/endpoint';
 import {
   dayField,
   idField,
   instantField,
-  integerField,
-  nullableField,
+  defineIntegerField,
+  defineNullableField,
   phoneField,
-  requiredTextField,
+  defineRequiredTextField,
   searchField,
-  textField,
+  defineTextField,
 } from '../common/fields';
 
 export const GENDERS = ['male', 'female', 'unknown'] as const;
@@ -50,15 +50,15 @@ const patientDetailSchema = patientSchema.extend({
 export type PatientDetail = z.infer<typeof patientDetailSchema>;
 
 export const patientInput = z.object({
-  name: requiredTextField(100),
+  name: defineRequiredTextField(100),
   gender: z.enum(GENDERS),
-  phone: nullableField(phoneField).optional(),
-  birthDate: nullableField(dayField).optional(),
+  phone: defineNullableField(phoneField).optional(),
+  birthDate: defineNullableField(dayField).optional(),
   /** Used when `birthDate` is unknown. */
-  ageYears: nullableField(integerField(0, 120)).optional(),
-  allergies: textField(2000).optional(),
-  address: textField(200).optional(),
-  insuranceNumber: textField(40).optional(),
+  ageYears: defineNullableField(defineIntegerField(0, 120)).optional(),
+  allergies: defineTextField(2000).optional(),
+  address: defineTextField(200).optional(),
+  insuranceNumber: defineTextField(40).optional(),
 });
 export type PatientInput = z.output<typeof patientInput>;
 
@@ -86,7 +86,7 @@ export const patientApi = defineEndpoints({
     summary: 'Search patients by name, pinyin, phone or record number',
     access: 'readClinic',
     input: pageInput.extend({ q: searchField.optional() }),
-    output: pageOutput(patientSchema),
+    output: definePageOutput(patientSchema),
   },
   listDeleted: {
     method: 'get',
@@ -94,7 +94,7 @@ export const patientApi = defineEndpoints({
     summary: 'List the deleted patients that can be restored',
     access: 'administerClinic',
     input: pageInput,
-    output: pageOutput(patientSchema),
+    output: definePageOutput(patientSchema),
   },
   findMatches: {
     method: 'get',
@@ -125,7 +125,9 @@ export const patientApi = defineEndpoints({
     path: '/patients/:id',
     summary: 'Change a profile. With `version`, refuses if it has changed since that version',
     access: 'editFrontDesk',
-    input: patientInput.partial().extend({ id: idField, version: integerField(1, 1e9).optional() }),
+    input: patientInput
+      .partial()
+      .extend({ id: idField, version: defineIntegerField(1, 1e9).optional() }),
     output: patientSchema,
   },
   getDeletionImpact: {
@@ -166,7 +168,7 @@ export const patientApi = defineEndpoints({
     summary: "List a patient's notes, newest first",
     access: 'readClinic',
     input: pageInput.extend({ id: idField }),
-    output: pageOutput(noteSchema),
+    output: definePageOutput(noteSchema),
   },
   addNote: {
     method: 'post',
@@ -174,7 +176,7 @@ export const patientApi = defineEndpoints({
     summary: 'Add a note. A repeated `clientNoteId` adds no second note',
     access: 'addPatientNotes',
     input: idInput.extend({
-      text: requiredTextField(MAX_NOTE_LENGTH),
+      text: defineRequiredTextField(MAX_NOTE_LENGTH),
       clientNoteId: idField.optional(),
       writtenAt: instantField.optional(),
     }),

@@ -3,15 +3,15 @@ import {
   defineEndpoints,
   emptyInput,
   idInput,
-  listOutput,
+  defineListOutput,
   pageInput,
-  pageOutput,
+  definePageOutput,
 } from '../common/endpoint';
 import {
   idField,
   positiveQuantityField,
   reasonField,
-  requiredTextField,
+  defineRequiredTextField,
   searchField,
   unitPriceField,
 } from '../common/fields';
@@ -56,7 +56,7 @@ const batchChangeSchema = z.object({
 });
 export type BatchChange = z.infer<typeof batchChangeSchema>;
 
-export const batchNoField = requiredTextField(60);
+export const batchNoField = defineRequiredTextField(60);
 
 const deliveryLineInput = z.object({
   itemId: idField,
@@ -82,7 +82,7 @@ export const batchApi = defineEndpoints({
     summary: 'List batches: those with stock first, then by expiry',
     access: 'readClinic',
     input: pageInput.extend({ itemId: idField.optional() }),
-    output: pageOutput(batchSchema),
+    output: definePageOutput(batchSchema),
   },
   listInStock: {
     method: 'get',
@@ -90,7 +90,7 @@ export const batchApi = defineEndpoints({
     summary: 'List the batches that hold stock by item name, for a stocktake',
     access: 'readClinic',
     input: pageInput.extend({ q: searchField.optional() }),
-    output: pageOutput(batchSchema),
+    output: definePageOutput(batchSchema),
   },
   listSuppliers: {
     method: 'get',
@@ -98,7 +98,7 @@ export const batchApi = defineEndpoints({
     summary: 'List the most recent suppliers',
     access: 'manageStock',
     input: emptyInput,
-    output: listOutput(z.string()),
+    output: defineListOutput(z.string()),
   },
   receive: {
     method: 'post',
@@ -106,11 +106,11 @@ export const batchApi = defineEndpoints({
     summary: 'Receive a delivery, whole or not at all',
     access: 'manageStock',
     input: z.object({
-      supplier: requiredTextField(100),
+      supplier: defineRequiredTextField(100),
       acceptExpired: z.boolean().optional(),
       lines: z.array(deliveryLineInput).min(1).max(500),
     }),
-    output: listOutput(batchSchema),
+    output: defineListOutput(batchSchema),
   },
   update: {
     method: 'patch',
@@ -131,7 +131,7 @@ export const batchApi = defineEndpoints({
     summary: "List a batch's holds and corrections with their reasons",
     access: 'readClinic',
     input: idInput,
-    output: listOutput(batchChangeSchema),
+    output: defineListOutput(batchChangeSchema),
   },
   listRecipients: {
     method: 'get',
@@ -139,6 +139,6 @@ export const batchApi = defineEndpoints({
     summary: 'List every patient who received a batch, for a recall',
     access: 'readPrescriptions',
     input: idInput,
-    output: listOutput(recipientSchema),
+    output: defineListOutput(recipientSchema),
   },
 });

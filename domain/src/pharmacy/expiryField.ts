@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { readDateText } from '../common/dateText';
 import { shiftDay } from '../common/days';
-import { requiredTextField } from '../common/fields';
+import { defineRequiredTextField } from '../common/fields';
 import { addIssue } from '../common/validationMessages';
 
 /** Marks the first day on which a batch may no longer be used. */
@@ -9,7 +9,7 @@ export const INVALID_FROM_LABEL = '失效期';
 const LABEL_PREFIX = /^(失效日?期|有效期至?|效期|exp(iry)?\.?)\s*[:：]?/i;
 
 /** An expiry as the box prints it. Outputs the last day on which the batch may be used. */
-export const expiryField = requiredTextField(60).transform((text, context) => {
+export const expiryField = defineRequiredTextField(60).transform((text, context) => {
   const reading = readDateText(text.replace(LABEL_PREFIX, '').trim());
   if ('problem' in reading) {
     addIssue(context, reading.problem);

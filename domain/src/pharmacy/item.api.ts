@@ -3,17 +3,17 @@ import {
   defineEndpoints,
   emptyInput,
   idInput,
-  listOutput,
+  defineListOutput,
   pageInput,
-  pageOutput,
+  definePageOutput,
 } from '../common/endpoint';
 import {
-  nullableField,
+  defineNullableField,
   positiveQuantityField,
   quantityField,
-  requiredTextField,
+  defineRequiredTextField,
   searchField,
-  textField,
+  defineTextField,
   unitPriceField,
 } from '../common/fields';
 import { HERB_GROUPS } from './herbGroups';
@@ -58,18 +58,18 @@ const catalogItemSchema = itemSchema.extend({
 export type CatalogItem = z.infer<typeof catalogItemSchema>;
 
 export const itemInput = z.object({
-  name: requiredTextField(100),
+  name: defineRequiredTextField(100),
   kind: z.enum(ITEM_KINDS),
-  unit: requiredTextField(20),
+  unit: defineRequiredTextField(20),
   price: unitPriceField,
   reorderLevel: quantityField.optional(),
-  strength: textField(60).optional(),
-  maker: textField(100).optional(),
-  packName: nullableField(requiredTextField(20)).optional(),
-  packSize: nullableField(positiveQuantityField).optional(),
-  maxDose: nullableField(positiveQuantityField).optional(),
+  strength: defineTextField(60).optional(),
+  maker: defineTextField(100).optional(),
+  packName: defineNullableField(defineRequiredTextField(20)).optional(),
+  packSize: defineNullableField(positiveQuantityField).optional(),
+  maxDose: defineNullableField(positiveQuantityField).optional(),
   /** Suggested from the name when omitted for a new herb. */
-  herbGroup: nullableField(z.enum(HERB_GROUPS)).optional(),
+  herbGroup: defineNullableField(z.enum(HERB_GROUPS)).optional(),
 });
 export type ItemInput = z.output<typeof itemInput>;
 
@@ -84,7 +84,7 @@ export const itemApi = defineEndpoints({
       kind: z.enum(ITEM_KINDS).optional(),
       filter: z.enum(STOCK_FILTERS).optional(),
     }),
-    output: pageOutput(itemSchema),
+    output: definePageOutput(itemSchema),
   },
   getCatalog: {
     method: 'get',
@@ -92,7 +92,7 @@ export const itemApi = defineEndpoints({
     summary: 'List every item with its stock, for searching on the device',
     access: 'readClinic',
     input: emptyInput,
-    output: listOutput(catalogItemSchema),
+    output: defineListOutput(catalogItemSchema),
   },
   get: {
     method: 'get',

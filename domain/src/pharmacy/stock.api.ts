@@ -1,12 +1,18 @@
 import { z } from 'zod';
-import { defineEndpoints, emptyInput, listOutput, pageInput, pageOutput } from '../common/endpoint';
+import {
+  defineEndpoints,
+  emptyInput,
+  defineListOutput,
+  pageInput,
+  definePageOutput,
+} from '../common/endpoint';
 import {
   dayField,
   idField,
   positiveQuantityField,
   quantityField,
   reasonField,
-  textField,
+  defineTextField,
 } from '../common/fields';
 import { limitPeriod, periodInput } from '../common/period';
 import { batchSchema, itemLabelSchema } from './batch.api';
@@ -88,7 +94,7 @@ export const stockApi = defineEndpoints({
       from: dayField.optional(),
       to: dayField.optional(),
     }),
-    output: pageOutput(ledgerEntrySchema),
+    output: definePageOutput(ledgerEntrySchema),
   },
   removeFromBatch: {
     method: 'post',
@@ -99,7 +105,7 @@ export const stockApi = defineEndpoints({
       batchId: idField,
       type: z.enum(['expire', 'use', 'return']),
       qty: positiveQuantityField,
-      reason: textField(500).optional(),
+      reason: defineTextField(500).optional(),
     }),
     output: stockMoveSchema,
   },
@@ -111,9 +117,11 @@ export const stockApi = defineEndpoints({
     input: z.object({
       itemId: idField,
       qty: positiveQuantityField,
-      reason: textField(500).optional(),
+      reason: defineTextField(500).optional(),
     }),
-    output: listOutput(z.object({ batchId: z.string(), batchNo: z.string(), qty: z.string() })),
+    output: defineListOutput(
+      z.object({ batchId: z.string(), batchNo: z.string(), qty: z.string() }),
+    ),
   },
   writeOffExpired: {
     method: 'post',
@@ -121,7 +129,7 @@ export const stockApi = defineEndpoints({
     summary: 'Write off every expired batch',
     access: 'manageStock',
     input: emptyInput,
-    output: listOutput(stockMoveSchema),
+    output: defineListOutput(stockMoveSchema),
   },
   adjust: {
     method: 'post',
@@ -145,7 +153,7 @@ export const stockApi = defineEndpoints({
     summary: 'Get opening, in, out and closing for each item in a period',
     access: 'readClinic',
     input: periodInput.superRefine(limitPeriod(MAX_MOVEMENT_PERIOD_DAYS)),
-    output: listOutput(itemTurnoverSchema),
+    output: defineListOutput(itemTurnoverSchema),
   },
   getExpiry: {
     method: 'get',
@@ -153,7 +161,7 @@ export const stockApi = defineEndpoints({
     summary: 'List the batches that are expired, expiring, held or forecast to expire unused',
     access: 'readClinic',
     input: emptyInput,
-    output: listOutput(expiryRowSchema),
+    output: defineListOutput(expiryRowSchema),
   },
   listWriteOffs: {
     method: 'get',
@@ -161,7 +169,9 @@ export const stockApi = defineEndpoints({
     summary: 'Sum the cost of write-offs by month, for the last 12 months that have any',
     access: 'manageStock',
     input: emptyInput,
-    output: listOutput(z.object({ month: z.string(), batchCount: z.number(), cost: z.string() })),
+    output: defineListOutput(
+      z.object({ month: z.string(), batchCount: z.number(), cost: z.string() }),
+    ),
   },
   getReorderList: {
     method: 'get',
@@ -169,6 +179,6 @@ export const stockApi = defineEndpoints({
     summary: 'List the items to order, with days of cover and a suggested quantity',
     access: 'readClinic',
     input: emptyInput,
-    output: listOutput(reorderRowSchema),
+    output: defineListOutput(reorderRowSchema),
   },
 });

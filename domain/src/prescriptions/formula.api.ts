@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { defineEndpoints, emptyInput, idInput, listOutput } from '../common/endpoint';
-import { requiredTextField } from '../common/fields';
+import { defineEndpoints, emptyInput, idInput, defineListOutput } from '../common/endpoint';
+import { defineRequiredTextField } from '../common/fields';
 import { lineSchema, prescriptionInput, prescriptionSchema } from './prescription.schema';
 
 const formulaLineSchema = lineSchema.pick({
@@ -33,14 +33,14 @@ export const formulaApi = defineEndpoints({
     summary: "List the caller's formulas",
     access: 'writeVisits',
     input: emptyInput,
-    output: listOutput(formulaSchema),
+    output: defineListOutput(formulaSchema),
   },
   create: {
     method: 'post',
     path: '/formulas',
     summary: 'Save a prescription as a named formula',
     access: 'writeVisits',
-    input: z.object({ name: requiredTextField(60), prescription: prescriptionInput }),
+    input: z.object({ name: defineRequiredTextField(60), prescription: prescriptionInput }),
     output: formulaSchema,
   },
   delete: {

@@ -5,9 +5,9 @@ import {
   htmlOutput,
   idInput,
   languageInput,
-  listOutput,
+  defineListOutput,
   pageInput,
-  pageOutput,
+  definePageOutput,
 } from '../common/endpoint';
 import { idField, positiveQuantityField, reasonField } from '../common/fields';
 import { patientSummarySchema } from '../patients/patient.api';
@@ -61,7 +61,7 @@ export const prescriptionApi = defineEndpoints({
       status: z.enum(PRESCRIPTION_STATUSES).optional(),
       patientId: idField.optional(),
     }),
-    output: pageOutput(prescriptionRecordSchema),
+    output: definePageOutput(prescriptionRecordSchema),
   },
   listQueue: {
     method: 'get',
@@ -69,7 +69,7 @@ export const prescriptionApi = defineEndpoints({
     summary: 'List prescriptions without their lines, marking those that are short of stock',
     access: 'readPrescriptions',
     input: pageInput.extend({ status: z.enum(PRESCRIPTION_STATUSES).default('pending') }),
-    output: pageOutput(
+    output: definePageOutput(
       prescriptionRecordSchema
         .omit({ lines: true })
         .extend({ lineCount: z.number(), short: z.boolean() }),
@@ -81,7 +81,7 @@ export const prescriptionApi = defineEndpoints({
     summary: 'List the prescriptions that the pharmacy sent back to the caller',
     access: 'writeVisits',
     input: emptyInput,
-    output: listOutput(prescriptionRecordSchema),
+    output: defineListOutput(prescriptionRecordSchema),
   },
   get: {
     method: 'get',

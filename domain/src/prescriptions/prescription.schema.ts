@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import {
   idField,
-  integerField,
-  positiveDecimalField,
-  requiredTextField,
-  textField,
+  defineIntegerField,
+  definePositiveDecimalField,
+  defineRequiredTextField,
+  defineTextField,
 } from '../common/fields';
 import { safetyWarningSchema } from './safetyWarnings';
 
@@ -19,25 +19,25 @@ export type PrescriptionStatus = (typeof PRESCRIPTION_STATUSES)[number];
 
 export const lineInput = z.object({
   itemId: idField,
-  dose: positiveDecimalField(3, 10_000),
-  unit: requiredTextField(20),
-  days: integerField(1, 365).default(1),
-  timesPerDay: integerField(1, 24).default(1),
+  dose: definePositiveDecimalField(3, 10_000),
+  unit: defineRequiredTextField(20),
+  days: defineIntegerField(1, 365).default(1),
+  timesPerDay: defineIntegerField(1, 24).default(1),
   /** Directions on a western line; the decoction note on a herbal line. */
-  usage: textField(200).default(''),
+  usage: defineTextField(200).default(''),
 });
 export type LineInput = z.output<typeof lineInput>;
 
 export const prescriptionInput = z.object({
   type: z.enum(PRESCRIPTION_TYPES),
-  packets: integerField(1, 365).default(1),
-  usage: textField(500).default(''),
+  packets: defineIntegerField(1, 365).default(1),
+  usage: defineTextField(500).default(''),
   lines: z.array(lineInput).min(1).max(MAX_LINE_COUNT),
 });
 export type PrescriptionInput = z.output<typeof prescriptionInput>;
 
 /** The keys of the safety warnings that the doctor confirmed. */
-export const confirmedWarningsField = z.array(textField(100)).max(1000).default([]);
+export const confirmedWarningsField = z.array(defineTextField(100)).max(1000).default([]);
 
 const cancellationSchema = z.object({
   cause: z.enum(['staff', 'replaced', 'itemDeleted', 'patientDeleted']),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineEndpoints, emptyInput } from '../common/endpoint';
-import { requiredTextField } from '../common/fields';
+import { defineRequiredTextField } from '../common/fields';
 import { linkSchema } from '../common/link';
 
 const displayTicketSchema = z.object({
@@ -43,7 +43,7 @@ export const displayApi = defineEndpoints({
     path: '/display/:key',
     summary: 'Read the queue with masked names',
     access: 'public',
-    input: z.object({ key: requiredTextField(100) }),
+    input: z.object({ key: defineRequiredTextField(100) }),
     output: z.object({ clinicName: z.string(), lanes: z.array(displayLaneSchema) }),
   },
 });

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defineEndpoints, emptyInput, idInput, listOutput } from '../common/endpoint';
+import { defineEndpoints, emptyInput, idInput, defineListOutput } from '../common/endpoint';
 import { idField } from '../common/fields';
 import { patientSummarySchema } from '../patients/patient.api';
 
@@ -32,7 +32,7 @@ export const ticketApi = defineEndpoints({
     summary: "List today's tickets in queue order, with consultations left open on earlier days",
     access: 'readClinic',
     input: emptyInput,
-    output: listOutput(ticketSchema),
+    output: defineListOutput(ticketSchema),
   },
   create: {
     method: 'post',

@@ -5,7 +5,7 @@ import { limitPeriod, periodInput } from '../common/period';
 
 export const MAX_REPORT_DAYS = 732;
 
-function kpiSchema<Value extends z.ZodType>(value: Value) {
+function defineKpiSchema<Value extends z.ZodType>(value: Value) {
   return z.object({ value, previous: value, changePercent: z.number().nullable() });
 }
 
@@ -18,12 +18,12 @@ const reportSchema = z.object({
   period: periodSchema,
   comparisonPeriod: periodSchema,
   kpis: z.object({
-    visits: kpiSchema(z.number()),
-    newPatients: kpiSchema(z.number()),
-    revenue: kpiSchema(z.string()),
-    averageSpend: kpiSchema(z.string()),
+    visits: defineKpiSchema(z.number()),
+    newPatients: defineKpiSchema(z.number()),
+    revenue: defineKpiSchema(z.string()),
+    averageSpend: defineKpiSchema(z.string()),
     /** A fraction from 0 to 1. */
-    repeatRate: kpiSchema(z.number()),
+    repeatRate: defineKpiSchema(z.number()),
   }),
   series: z.object({ current: seriesSchema, previous: seriesSchema }),
   tables: z.object({

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineEndpoints, languageInput, workbookOutput } from '../common/endpoint';
-import { idField, textField } from '../common/fields';
+import { idField, defineTextField } from '../common/fields';
 import { limitPeriod, periodInput } from '../common/period';
 import { GENDERS } from '../patients/patient.api';
 import { ITEM_KINDS } from '../pharmacy/item.api';
@@ -53,9 +53,12 @@ export type PatientRow = z.infer<typeof patientRowSchema>;
 const fileInput = z.object({ file: z.instanceof(Uint8Array) });
 const rowsField = z.array(sourceRowSchema).max(MAX_ROW_COUNT);
 const rowsInput = z.object({ rows: rowsField });
-const confirmInput = z.object({ rows: rowsField.min(1), fingerprint: textField(64).optional() });
+const confirmInput = z.object({
+  rows: rowsField.min(1),
+  fingerprint: defineTextField(64).optional(),
+});
 
-function previewOutput<Row extends z.ZodType>(row: Row) {
+function definePreviewOutput<Row extends z.ZodType>(row: Row) {
   return z.object({
     rows: z.array(row),
     ignoredHeadings: z.array(z.string()),
@@ -74,7 +77,7 @@ export const importApi = defineEndpoints({
     bodyType: 'file',
     readOnly: true,
     input: fileInput,
-    output: previewOutput(stockRowSchema),
+    output: definePreviewOutput(stockRowSchema),
   },
   checkStock: {
     method: 'post',
@@ -93,7 +96,7 @@ export const importApi = defineEndpoints({
     access: 'manageStock',
     bodyType: 'largeJson',
     input: confirmInput.extend({
-      supplier: textField(100).default(''),
+      supplier: defineTextField(100).default(''),
       acceptExpired: z.boolean().optional(),
     }),
     output: z.object({ itemCount: z.number(), batchCount: z.number() }),
@@ -106,7 +109,7 @@ export const importApi = defineEndpoints({
     bodyType: 'file',
     readOnly: true,
     input: fileInput,
-    output: previewOutput(patientRowSchema),
+    output: definePreviewOutput(patientRowSchema),
   },
   checkPatients: {
     method: 'post',

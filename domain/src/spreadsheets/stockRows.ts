@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import type { Day } from '../common/days';
-import { decimalField, quantityField, textField } from '../common/fields';
+import { defineDecimalField, quantityField, defineTextField } from '../common/fields';
 import { batchNoField } from '../pharmacy/batch.api';
 import { isExpired } from '../pharmacy/expiry';
 import { expiryField } from '../pharmacy/expiryField';
@@ -16,7 +16,7 @@ import { getUnitFactor, normalizeUnit, splitNumberAndUnit } from './units';
 type StockReader = RowReader<StockColumn>;
 
 /** A spreadsheet formula can leave many decimals, which are rounded on conversion to units. */
-const importedPriceField = decimalField(20, 1_000_000);
+const importedPriceField = defineDecimalField(20, 1_000_000);
 const SCIENTIFIC_NOTATION = /^\d(\.\d+)?e\+\d+$/i;
 
 const TEXTS = {
@@ -119,8 +119,8 @@ export function checkStockRows(
         (hasPrice ? readUnitPrice(reader, 'price', rowUnit, factor) : unitCost) ?? '0';
     }
 
-    const supplier = reader.readOptionalCell('supplier', textField(100));
-    const holdReason = reader.readOptionalCell('holdReason', textField(500));
+    const supplier = reader.readOptionalCell('supplier', defineTextField(100));
+    const holdReason = reader.readOptionalCell('holdReason', defineTextField(500));
     const row: StockRow = {
       ...source,
       ...label,

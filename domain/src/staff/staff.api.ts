@@ -1,11 +1,11 @@
 import { z } from 'zod';
-import { defineEndpoints, emptyInput, idInput, listOutput } from '../common/endpoint';
-import { idField, phoneField, requiredTextField } from '../common/fields';
+import { defineEndpoints, emptyInput, idInput, defineListOutput } from '../common/endpoint';
+import { idField, phoneField, defineRequiredTextField } from '../common/fields';
 import { ROLES } from './permissions';
 
 const roleField = z.enum(ROLES);
 export const extraRolesField = z.array(roleField).max(ROLES.length);
-export const staffNameField = requiredTextField(60);
+export const staffNameField = defineRequiredTextField(60);
 
 export const staffSchema = z.object({
   id: z.string(),
@@ -27,7 +27,7 @@ export const staffApi = defineEndpoints({
     summary: 'List staff and open invites',
     access: 'readClinic',
     input: emptyInput,
-    output: listOutput(staffSchema),
+    output: defineListOutput(staffSchema),
   },
   invite: {
     method: 'post',

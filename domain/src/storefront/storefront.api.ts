@@ -5,15 +5,15 @@ import {
   htmlOutput,
   idInput,
   languageInput,
-  listOutput,
+  defineListOutput,
 } from '../common/endpoint';
 import {
   idField,
   instantField,
-  nullableField,
+  defineNullableField,
   phoneField,
-  requiredTextField,
-  textField,
+  defineRequiredTextField,
+  defineTextField,
   unitPriceField,
 } from '../common/fields';
 import { linkSchema } from '../common/link';
@@ -28,7 +28,7 @@ const storefrontSchema = z.object({
 export type Storefront = z.infer<typeof storefrontSchema>;
 
 const serviceInput = z.object({
-  title: requiredTextField(100),
+  title: defineRequiredTextField(100),
   price: unitPriceField,
   published: z.boolean(),
 });
@@ -48,7 +48,7 @@ export const bookingRequestInput = z.object({
   start: instantField,
   name: patientInput.shape.name,
   phone: phoneField,
-  reason: textField(500).default(''),
+  reason: defineTextField(500).default(''),
 });
 export type BookingRequest = z.output<typeof bookingRequestInput>;
 
@@ -68,8 +68,8 @@ export const storefrontApi = defineEndpoints({
     access: 'administerClinic',
     input: z
       .object({
-        introduction: textField(2000),
-        phone: nullableField(phoneField),
+        introduction: defineTextField(2000),
+        phone: defineNullableField(phoneField),
         published: z.boolean(),
       })
       .partial(),
@@ -89,7 +89,7 @@ export const storefrontApi = defineEndpoints({
     summary: 'List the services',
     access: 'readClinic',
     input: emptyInput,
-    output: listOutput(serviceSchema),
+    output: defineListOutput(serviceSchema),
   },
   createService: {
     method: 'post',

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { defineEndpoints, htmlOutput, languageInput, listOutput } from '../common/endpoint';
-import { idField, requiredTextField, textField } from '../common/fields';
+import { defineEndpoints, htmlOutput, languageInput, defineListOutput } from '../common/endpoint';
+import { idField, defineRequiredTextField, defineTextField } from '../common/fields';
 import { TEMPLATE_RECORD_FIELDS } from './recordFields';
 
 export const PAPER_SIZES = ['A5', 'A4'] as const;
@@ -9,18 +9,18 @@ export const HEADER_FIELDS = ['insuranceNumber', 'contact'] as const;
 
 const templateFieldsSchema = z.object({
   paperSize: z.enum(PAPER_SIZES),
-  department: textField(60),
+  department: defineTextField(60),
   diagnosisLabel: z.enum(DIAGNOSIS_LABELS),
   /** Added to the nationally required header of a prescription. */
   headerFields: z.array(z.enum(HEADER_FIELDS)).max(HEADER_FIELDS.length),
   recordFields: z.array(z.enum(TEMPLATE_RECORD_FIELDS)).max(TEMPLATE_RECORD_FIELDS.length),
-  footer: textField(200),
+  footer: defineTextField(200),
 });
 export type TemplateFields = z.infer<typeof templateFieldsSchema>;
 
 const templateInput = z.object({
-  name: requiredTextField(60),
-  province: textField(60),
+  name: defineRequiredTextField(60),
+  province: defineTextField(60),
   fields: templateFieldsSchema,
 });
 
@@ -34,7 +34,7 @@ export const templateApi = defineEndpoints({
     summary: "List the built-in templates and the clinic's own",
     access: 'readClinic',
     input: languageInput,
-    output: listOutput(templateSchema),
+    output: defineListOutput(templateSchema),
   },
   create: {
     method: 'post',
@@ -57,7 +57,7 @@ export const templateApi = defineEndpoints({
     path: '/templates/:id/preview',
     summary: 'Render a blank prescription sheet',
     access: 'readClinic',
-    input: languageInput.extend({ id: requiredTextField(40) }),
+    input: languageInput.extend({ id: defineRequiredTextField(40) }),
     output: htmlOutput,
   },
 });

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idField, integerField } from '../common/fields';
+import { idField, defineIntegerField } from '../common/fields';
 import {
   MAX_LINE_COUNT,
   MAX_PRESCRIPTION_COUNT,
@@ -76,8 +76,8 @@ export const draftVersionInput = z.object({
   /** Identifies one device's run of edits to a visit. */
   editorId: idField,
   /** Increases with each edit of that editor. */
-  sequence: integerField(0, 1e9),
+  sequence: defineIntegerField(0, 1e9),
   /** The visit's `draftRevision` that the editor started from. */
-  baseRevision: integerField(0, 1e9),
+  baseRevision: defineIntegerField(0, 1e9),
 });
 export type DraftVersion = z.output<typeof draftVersionInput>;

@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { textField } from '../common/fields';
+import { defineTextField } from '../common/fields';
 import { RECORD_FIELDS, TEMPLATE_RECORD_FIELDS, type RecordField } from '../templates/recordFields';
 
 export const MAX_RECORD_TEXT_LENGTH = 10_000;
-const recordText = textField(MAX_RECORD_TEXT_LENGTH);
+const recordText = defineTextField(MAX_RECORD_TEXT_LENGTH);
 
 export const recordInput = z.object({
   complaint: recordText,

@@ -5,9 +5,14 @@ import {
   idInput,
   languageInput,
   pageInput,
-  pageOutput,
+  definePageOutput,
 } from '../common/endpoint';
-import { idField, integerField, positiveDecimalField, requiredTextField } from '../common/fields';
+import {
+  idField,
+  defineIntegerField,
+  definePositiveDecimalField,
+  defineRequiredTextField,
+} from '../common/fields';
 import { patientSummarySchema } from '../patients/patient.api';
 import {
   confirmedWarningsField,
@@ -35,7 +40,7 @@ const chargeSchema = z.object({
 });
 export type Charge = z.infer<typeof chargeSchema>;
 
-const chargeInput = z.object({ serviceId: idField, qty: positiveDecimalField(3, 1000) });
+const chargeInput = z.object({ serviceId: idField, qty: definePositiveDecimalField(3, 1000) });
 
 const addendumSchema = z.object({
   id: z.string(),
@@ -94,7 +99,7 @@ export const visitApi = defineEndpoints({
     summary: 'List visits with their records, newest first',
     access: 'readVisits',
     input: patientPageInput,
-    output: pageOutput(visitSchema),
+    output: definePageOutput(visitSchema),
   },
   listTotals: {
     method: 'get',
@@ -102,7 +107,7 @@ export const visitApi = defineEndpoints({
     summary: "List a patient's visits, or today's, with their totals and without their records",
     access: 'readClinic',
     input: patientPageInput,
-    output: pageOutput(visitHeaderSchema.extend({ total: z.string() })),
+    output: definePageOutput(visitHeaderSchema.extend({ total: z.string() })),
   },
   get: {
     method: 'get',
@@ -134,7 +139,7 @@ export const visitApi = defineEndpoints({
         .max(DRAFT_PARTS.length)
         .default([...DRAFT_PARTS]),
       /** The time since the last edit. A duration, because devices' clocks differ. */
-      ageMs: integerField(0, 1e12).default(0),
+      ageMs: defineIntegerField(0, 1e12).default(0),
     }),
     output: savedDraftSchema.extend({ outcome: z.enum(['saved', 'superseded', 'conflict']) }),
   },
@@ -170,7 +175,7 @@ export const visitApi = defineEndpoints({
     path: '/visits/:id/addenda',
     summary: 'Correct a visit by adding text to it',
     access: 'writeVisits',
-    input: idInput.extend({ text: requiredTextField(MAX_RECORD_TEXT_LENGTH) }),
+    input: idInput.extend({ text: defineRequiredTextField(MAX_RECORD_TEXT_LENGTH) }),
     output: addendumSchema,
   },
   printRecord: {

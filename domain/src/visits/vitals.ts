@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { nullableField, positiveDecimalField } from '../common/fields';
+import { defineNullableField, definePositiveDecimalField } from '../common/fields';
 import type { Language } from '../common/language';
 import { withMessage } from '../common/validationMessages';
 
@@ -14,18 +14,18 @@ export const VITALS = {
 export type VitalName = keyof typeof VITALS;
 export const VITAL_NAMES = Object.keys(VITALS) as [VitalName, ...VitalName[]];
 
-function vitalField(maxDecimalPlaces: number, maximum: number) {
-  return nullableField(positiveDecimalField(maxDecimalPlaces, maximum)).optional();
+function defineVitalField(maxDecimalPlaces: number, maximum: number) {
+  return defineNullableField(definePositiveDecimalField(maxDecimalPlaces, maximum)).optional();
 }
 
 export const vitalsInput = z
   .object({
-    systolic: vitalField(0, 350),
-    diastolic: vitalField(0, 250),
-    pulse: vitalField(0, 300),
-    temperature: vitalField(2, 45),
-    weight: vitalField(2, 500),
-    bloodSugar: vitalField(2, 60),
+    systolic: defineVitalField(0, 350),
+    diastolic: defineVitalField(0, 250),
+    pulse: defineVitalField(0, 300),
+    temperature: defineVitalField(2, 45),
+    weight: defineVitalField(2, 500),
+    bloodSugar: defineVitalField(2, 60),
   })
   .refine(
     ({ systolic, diastolic }) => !systolic || !diastolic || Number(diastolic) < Number(systolic),

@@ -1,7 +1,7 @@
 import { CamelCasePlugin, Kysely, PostgresDialect, type Dialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
-import { withPreparedStatements } from './preparedStatements';
+import { enablePreparedStatements } from './preparedStatements';
 import type { Tables } from './tables';
 
 export type Database = Kysely<Tables>;
@@ -40,5 +40,5 @@ export function connectDatabase(connectionString: string, logger: Logger): Datab
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
 
-  return createDatabase(new PostgresDialect({ pool: withPreparedStatements(pool) }));
+  return createDatabase(new PostgresDialect({ pool: enablePreparedStatements(pool) }));
 }

@@ -9,7 +9,7 @@ const getStatementName = memoize<(text: string) => string>(() => `statement_${st
  * Names each parameterized statement, so that PostgreSQL parses and plans it once per connection.
  * SQL text must therefore not grow with the data: bind lists as one array or JSON parameter.
  */
-export function withPreparedStatements(pool: pg.Pool): PostgresPool {
+export function enablePreparedStatements(pool: pg.Pool): PostgresPool {
   return {
     end: () => pool.end(),
     async connect() {

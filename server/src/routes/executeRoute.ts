@@ -1,5 +1,5 @@
 import { hasRequestBody } from '@loquat/domain/common/endpoint';
-import { requiredTextField } from '@loquat/domain/common/fields';
+import { defineRequiredTextField } from '@loquat/domain/common/fields';
 import type { Request, Response } from 'express';
 import { z } from 'zod';
 import { runInTransaction } from '../db/transaction';
@@ -10,7 +10,7 @@ import { createPublicContext } from '../shared/publicContext';
 import type { Route } from '../shared/route';
 import { getIdentity } from './accessControl';
 
-const writeHeadersSchema = z.object({ 'idempotency-key': requiredTextField(200).optional() });
+const writeHeadersSchema = z.object({ 'idempotency-key': defineRequiredTextField(200).optional() });
 
 function getPayload({ endpoint }: Route, request: Request): object | undefined {
   if (endpoint.bodyType === 'file') return { file: request.file?.buffer };

@@ -50,13 +50,15 @@ function ReissueForm({ original, storedDrafts, storeDrafts }: ReissueFormProps) 
     allergies: patient.allergies,
     existingItemIds,
   });
+  // Fixed at opening, so that a second press after a lost reply repeats the same request.
+  const [replacesId] = useState(
+    original.status === 'cancelled' && !original.sentBack ? undefined : id,
+  );
   const reissue = useApiMutation(prescriptionApi.reissue);
 
   function reissuePrescription(confirmedWarnings: string[]) {
     const [draft] = drafts;
     if (!draft) return;
-    const isWithdrawn = original.status === 'cancelled' && !original.sentBack;
-    const replacesId = isWithdrawn ? undefined : id;
     reissue.run({ ...draft, visitId, replacesId, confirmedWarnings }, () => {
       storeDrafts(null);
       returnToQueue();

@@ -43,14 +43,14 @@ function RowDialog({
   const [cells, setCells] = useState(row.cells);
   const [appliesToSimilarRows, setAppliesToSimilarRows] = useState(false);
   const [similarRowCount] = useState(countSimilarRows);
-  function submit() {
+  function submitRow() {
     onClose();
     onEdit(cells, appliesToSimilarRows);
   }
   return (
     <FormDialog
       title={t('row', { number: row.rowNumber })}
-      form={{ submit, isDirty: cells !== row.cells, isPending: false, error: null }}
+      form={{ submit: submitRow, isDirty: cells !== row.cells, isPending: false, error: null }}
       onClose={onClose}
     >
       {similarRowCount > 0 && (

@@ -57,7 +57,8 @@ function IssuedPrescription({
     prescription.id,
     `${common('print')} ${title}`,
   );
-  const { type, lines, usage, total } = prescription;
+  const { type, lines, usage, total, status, cancellation } = prescription;
+  const isReplaceable = status !== 'dispensed' && cancellation?.cause !== 'replaced';
   const contents =
     type === 'herbal'
       ? lines
@@ -75,7 +76,7 @@ function IssuedPrescription({
         <PrescriptionStatusBadge prescription={prescription} />
         <Money value={total} />
         <IconButton {...printAction} />
-        {canCorrect && prescription.status !== 'dispensed' && (
+        {canCorrect && isReplaceable && (
           <IconButton
             icon="edit-2"
             label={t('reissue')}
@@ -95,12 +96,12 @@ function AddendumDialog({ id, onClose }: { id: string; onClose: () => void }) {
     storageName: `addendum:${id}`,
     onSuccess: onClose,
   });
-  function discard() {
+  function discardAddendum() {
     form.reset();
     onClose();
   }
   return (
-    <FormDialog title={t('addAddendum')} form={form} onClose={discard}>
+    <FormDialog title={t('addAddendum')} form={form} onClose={discardAddendum}>
       <FormText
         control={form.control}
         name="text"

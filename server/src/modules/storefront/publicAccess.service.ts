@@ -1,4 +1,4 @@
-import { idField, requiredTextField } from '@loquat/domain/common/fields';
+import { idField, defineRequiredTextField } from '@loquat/domain/common/fields';
 import type { z } from 'zod';
 import { createClinicContext, type PublicContext } from '../../shared/context';
 import { DomainError, requireFound } from '../../shared/errors';
@@ -7,7 +7,7 @@ import { findClinic } from '../clinic/clinic.model';
 import { findClinicByKey } from '../clinic/clinicKey.model';
 import { selectStorefront } from './storefront.model';
 
-const secretField = requiredTextField(100);
+const secretField = defineRequiredTextField(100);
 
 /** A malformed link is a missing page, not invalid input. */
 function parseLinkKey(schema: z.ZodType<string>, key: unknown): string {
