@@ -8,6 +8,7 @@ await build({
   entryPoints: ['index.ts'],
   outdir: OUTPUT_DIRECTORY,
   bundle: true,
+  splitting: true,
   platform: 'node',
   target: 'node20',
   format: 'esm',

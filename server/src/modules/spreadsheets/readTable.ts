@@ -4,7 +4,6 @@ import { findHeadingRow } from '@loquat/domain/spreadsheets/headings';
 import { MAX_CELL_LENGTH, MAX_ROW_COUNT } from '@loquat/domain/spreadsheets/limits';
 import { uniqBy } from 'es-toolkit';
 import { DomainError } from '../../shared/errors';
-import { readCsv } from './readCsv';
 import { readWorkbook } from './readWorkbook';
 
 export type Columns = Record<string, ColumnDefinition> & { name: ColumnDefinition };
@@ -20,6 +19,8 @@ async function readSheets(file: Buffer, columns: Columns) {
     throw new DomainError('SPREADSHEET_LEGACY_FORMAT');
   }
   if (signature === ZIP_SIGNATURE) return readWorkbook(file);
+  // Loaded on demand, because the encoding detector's models take memory that most days never need.
+  const { readCsv } = await import('./readCsv');
   return [{ name: '', grid: readCsv(file, columns) }];
 }
 
