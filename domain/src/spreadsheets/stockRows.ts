@@ -17,6 +17,8 @@ type StockReader = RowReader<StockColumn>;
 
 /** A spreadsheet formula can leave many decimals, which are rounded on conversion to units. */
 const importedPriceField = defineDecimalField(20, 1_000_000);
+const supplierField = defineTextField(100);
+const holdReasonField = defineTextField(500);
 const SCIENTIFIC_NOTATION = /^\d(\.\d+)?e\+\d+$/i;
 
 const TEXTS = {
@@ -119,8 +121,8 @@ export function checkStockRows(
         (hasPrice ? readUnitPrice(reader, 'price', rowUnit, factor) : unitCost) ?? '0';
     }
 
-    const supplier = reader.readOptionalCell('supplier', defineTextField(100));
-    const holdReason = reader.readOptionalCell('holdReason', defineTextField(500));
+    const supplier = reader.readOptionalCell('supplier', supplierField);
+    const holdReason = reader.readOptionalCell('holdReason', holdReasonField);
     const row: StockRow = {
       ...source,
       ...label,
