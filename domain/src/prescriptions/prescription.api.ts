@@ -94,7 +94,8 @@ export const prescriptionApi = defineEndpoints({
   reissue: {
     method: 'post',
     path: '/prescriptions',
-    summary: 'Add a prescription to a closed visit, optionally replacing one that was sent back',
+    summary:
+      'Add a prescription to a closed visit, optionally replacing a waiting or sent-back one',
     access: 'writeVisits',
     input: prescriptionInput.extend({
       visitId: idField,
