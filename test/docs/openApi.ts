@@ -3,6 +3,7 @@ import { ERRORS } from '@loquat/domain/errors';
 import { PERMISSIONS } from '@loquat/domain/staff/permissions';
 import { ROUTES } from '@loquat/server/routes/index';
 import { omit } from 'es-toolkit';
+import { sortBy } from 'es-toolkit';
 import { z } from 'zod';
 import packageJson from '../../package.json' with { type: 'json' };
 
@@ -63,7 +64,7 @@ function describeOperation(endpoint) {
 
 export function buildOpenApiDocument() {
   const paths = {};
-  for (const { endpoint } of ROUTES) {
+  for (const { endpoint } of sortBy(ROUTES, [(route) => route.endpoint.path])) {
     const path = endpoint.path.replace(/:(\w+)/g, '{$1}');
     paths[path] = { ...paths[path], [endpoint.method]: describeOperation(endpoint) };
   }

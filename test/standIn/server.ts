@@ -8,7 +8,7 @@ import { createTestClinic, createUser } from '../support/testClinic';
 import { START_TIME, startTestServer } from '../support/testServer';
 import { createPgliteDatabase } from './pgliteDatabase';
 
-const server = await startTestServer('memory://', { db: createPgliteDatabase() });
+const server = await startTestServer('memory://', { db: await createPgliteDatabase() });
 server.clock.setNow(START_TIME);
 
 /** What tests in the other process can ask for, by URL path. */

@@ -27,11 +27,11 @@ test('every route but these five answers 401 without a token', async ({ anonymou
   for (const endpoint of ENDPOINTS) {
     if ((await anonymous.send(endpoint)).status !== 401) openRoutes.push(endpoint.path);
   }
-  expect(openRoutes).toEqual([
+  expect(openRoutes.sort()).toEqual([
     '/auth/otp',
     '/auth/verify',
-    '/channel/:clinicId/slots',
     '/channel/:clinicId/bookings',
+    '/channel/:clinicId/slots',
     '/display/:key',
   ]);
 });

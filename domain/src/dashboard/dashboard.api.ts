@@ -13,6 +13,8 @@ const workCountsSchema = z.object({
 });
 export type WorkCounts = z.infer<typeof workCountsSchema>;
 
+export const ALERT_ROW_COUNT = 3;
+
 const stockAlertsSchema = z.object({
   lowStock: z.object({ count: z.number(), items: z.array(itemSchema) }),
   expiring: z.object({ count: z.number(), items: z.array(batchSchema) }),

@@ -62,7 +62,7 @@ function allocateItem(demand: Demand, batches: readonly StockBatch[], today: Day
       remaining = remaining.minus(qty);
     }
   }
-  return { ...demand, picks, unusableBatches, shortage: remaining.toFixed() };
+  return { picks, unusableBatches, shortage: remaining.toFixed(), ...demand };
 }
 
 /** Plans one allocation per item, earliest expiry first. Changes nothing. */

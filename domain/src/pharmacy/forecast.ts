@@ -1,15 +1,16 @@
 import { countDaysBetween, shiftDay, type Day } from '../common/days';
-import { Decimal } from '../common/decimal';
 import { compareAllocationOrder, isUsable, type StockBatch } from './allocation';
 
 export const USAGE_WINDOW_DAYS = 90;
 export const MIN_USAGE_WINDOW_DAYS = 14;
+/** Quantities have three decimals, so counts of thousandths are exact and need no Decimal. */
+const SCALE = 1000;
 
 /** `usedQty` is the net use in the window. A newer item is averaged over its own lifetime. */
-export function calculateDailyUse(usedQty: string, firstReceivedOn: Day, today: Day): Decimal {
+export function calculateDailyUse(usedQty: string, firstReceivedOn: Day, today: Day): number {
   const daysInStock = countDaysBetween(firstReceivedOn, today);
   const dayCount = Math.min(USAGE_WINDOW_DAYS, Math.max(MIN_USAGE_WINDOW_DAYS, daysInStock));
-  return new Decimal(usedQty).div(dayCount);
+  return Number(usedQty) / dayCount;
 }
 
 export interface BatchForecast {
@@ -21,21 +22,22 @@ export interface BatchForecast {
 /** Spends one item's daily use on its usable batches, in allocation order. */
 export function forecastBatches<Batch extends StockBatch>(
   batches: readonly Batch[],
-  dailyUse: Decimal,
+  dailyUse: number,
   today: Day,
 ): (Batch & BatchForecast)[] {
-  let consumedQty = new Decimal(0);
+  const dailyDemand = dailyUse * SCALE;
+  let consumed = 0;
   return [...batches].sort(compareAllocationOrder).map((batch) => {
-    if (!isUsable(batch, today)) return { ...batch, unusedQty: batch.qtyOnHand, usedUpOn: null };
+    if (!isUsable(batch, today)) return { unusedQty: batch.qtyOnHand, usedUpOn: null, ...batch };
 
+    const onHand = Math.round(Number(batch.qtyOnHand) * SCALE);
     const usableDayCount = countDaysBetween(today, batch.expiry) + 1;
-    const demand = dailyUse.times(usableDayCount).toDecimalPlaces(3).minus(consumedQty);
-    const usedQty = Decimal.min(batch.qtyOnHand, demand);
-    consumedQty = consumedQty.plus(usedQty);
+    const used = Math.min(onHand, Math.round(dailyDemand * usableDayCount) - consumed);
+    consumed += used;
+    if (used < onHand)
+      return { unusedQty: String((onHand - used) / SCALE), usedUpOn: null, ...batch };
 
-    const unusedQty = new Decimal(batch.qtyOnHand).minus(usedQty);
-    if (unusedQty.gt(0)) return { ...batch, unusedQty: unusedQty.toFixed(), usedUpOn: null };
-    const dayCount = consumedQty.div(dailyUse).toDecimalPlaces(2).ceil().toNumber();
-    return { ...batch, unusedQty: '0', usedUpOn: shiftDay(today, Math.max(0, dayCount - 1)) };
+    const dayCount = Math.ceil(Math.round((consumed / dailyDemand) * 100) / 100);
+    return { unusedQty: '0', usedUpOn: shiftDay(today, Math.max(0, dayCount - 1)), ...batch };
   });
 }

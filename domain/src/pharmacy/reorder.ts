@@ -10,7 +10,7 @@ const TARGET_COVER_DAYS = 30;
 export function planReorder(
   item: { reorderLevel: string; packSize: string | null },
   forecasts: readonly (StockBatch & BatchForecast)[],
-  dailyUse: Decimal,
+  dailyUse: number,
   today: Day,
 ) {
   const usable = forecasts.filter((batch) => isUsable(batch, today));
@@ -20,14 +20,15 @@ export function planReorder(
 
   const horizon = shiftDay(today, TARGET_COVER_DAYS);
   const countedQty = subtractUnused(usable.filter((batch) => batch.expiry <= horizon));
-  const daysOfCover = dailyUse.gt(0)
-    ? subtractUnused(usable).div(dailyUse).toDecimalPlaces(2).floor().toNumber()
-    : null;
+  const daysOfCover =
+    dailyUse > 0
+      ? subtractUnused(usable).div(dailyUse).toDecimalPlaces(2).floor().toNumber()
+      : null;
   const hasEnoughCover = daysOfCover === null || daysOfCover >= MIN_COVER_DAYS;
   if (hasEnoughCover && countedQty.gt(item.reorderLevel)) return null;
 
   // At least twice the reorder level, so that a rarely used item leaves the low-stock list.
-  const targetQty = Decimal.max(dailyUse.times(TARGET_COVER_DAYS), item.reorderLevel).plus(
+  const targetQty = Decimal.max(dailyUse * TARGET_COVER_DAYS, item.reorderLevel).plus(
     item.reorderLevel,
   );
   const packSize = item.packSize ?? 1;

@@ -3,9 +3,9 @@ import type { Database } from './connection';
 import { MIGRATIONS } from './migrations';
 
 /** Kysely holds an advisory lock meanwhile, so several processes may start at once. */
-export async function migrateDatabase(db: Database): Promise<void> {
+export async function migrateDatabase(db: Database, sqlByName = MIGRATIONS): Promise<void> {
   const migrations: Record<string, Migration> = {};
-  for (const [name, statements] of Object.entries(MIGRATIONS)) {
+  for (const [name, statements] of Object.entries(sqlByName)) {
     migrations[name] = {
       async up(transaction) {
         await sql.raw(statements).execute(transaction);

@@ -24,8 +24,8 @@ export async function executeRoute(
   request: Request,
   response: Response,
 ): Promise<unknown> {
-  const { endpoint, handle } = route;
-  const input = parseInput(endpoint.input, { ...getPayload(route, request), ...request.params });
+  const { endpoint, inputSchema, handle } = route;
+  const input = parseInput(inputSchema, { ...getPayload(route, request), ...request.params });
   const callHandler = async (context: PublicContext) => requireFound(await handle(context, input));
 
   const publicContext = createPublicContext(dependencies, request);
@@ -33,7 +33,7 @@ export async function executeRoute(
 
   const identity = getIdentity(response);
   const clinicContext = identity.clinic && createClinicContext(publicContext, identity.clinic);
-  const readContext = { ...publicContext, ...identity, ...clinicContext };
+  const readContext = Object.assign(publicContext, identity, clinicContext);
   if (endpoint.method === 'get' || endpoint.readOnly) return callHandler(readContext);
 
   const idempotencyKey = parseInput(writeHeadersSchema, request.headers)['idempotency-key'];
@@ -42,7 +42,5 @@ export async function executeRoute(
   // A stored response must not be replayed to someone who has since moved to another clinic.
   const clinicId = endpoint.access === 'user' ? null : identity.clinic?.id;
   const fingerprint = [clinicId, endpoint.method, endpoint.path, input];
-  return runInTransaction(readContext, (context) =>
-    runIdempotently(context, idempotencyKey, fingerprint, () => callHandler(context)),
-  );
+  return runIdempotently(readContext, idempotencyKey, fingerprint, callHandler);
 }

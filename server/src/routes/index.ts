@@ -18,24 +18,27 @@ import { templateRoutes } from '../modules/templates/template.routes';
 import { visitRoutes } from '../modules/visits/visit.routes';
 import type { Route } from '../shared/route';
 
-/** Matched in order: list a literal path before a parameterized one that also matches it. */
+/**
+ * Matched in order, so the busiest areas come first. List a literal path before a parameterized
+ * one that also matches it.
+ */
 export const ROUTES: Route[] = [
+  ...queueRoutes,
+  ...dashboardRoutes,
+  ...visitRoutes,
+  ...prescriptionRoutes,
   ...appointmentRoutes,
   ...authRoutes,
   ...channelRoutes,
   ...clinicRoutes,
-  ...dashboardRoutes,
   ...followUpRoutes,
   ...historyRoutes,
   ...articleRoutes,
   ...patientRoutes,
   ...pharmacyRoutes,
-  ...prescriptionRoutes,
-  ...queueRoutes,
   ...reportRoutes,
   ...spreadsheetRoutes,
   ...staffRoutes,
   ...storefrontRoutes,
   ...templateRoutes,
-  ...visitRoutes,
 ];

@@ -1,4 +1,5 @@
 import type { Endpoint, EndpointOutput, ParsedInput } from '@loquat/domain/common/endpoint';
+import { z } from 'zod';
 import type { PublicContext, StaffContext, UserContext } from './context';
 
 type HandlerContext<E extends Endpoint> = E['access'] extends 'public'
@@ -9,6 +10,8 @@ type HandlerContext<E extends Endpoint> = E['access'] extends 'public'
 
 export interface Route {
   endpoint: Endpoint;
+  /** The endpoint's input schema, compiled. */
+  inputSchema: z.ZodType;
   handle: (context: PublicContext, input: unknown) => unknown;
 }
 
@@ -25,5 +28,5 @@ export function defineRoute<E extends Endpoint>(
     input: ParsedInput<NoInfer<E>>,
   ) => HandlerResult<NoInfer<E>> | Promise<HandlerResult<NoInfer<E>>>,
 ): Route {
-  return { endpoint, handle: handle as Route['handle'] };
+  return { endpoint, inputSchema: z.compile(endpoint.input), handle: handle as Route['handle'] };
 }

@@ -50,22 +50,28 @@ test('of two batches with one expiry, the one received first is picked first', (
 
 test('batches of 100 with 100 and 120 usable days, used at 1 a day, leave 80 unused', () => {
   const batches = [buildBatch('a', 100, 99), buildBatch('b', 100, 119)];
-  expect(forecastBatches(batches, new Decimal(1), TODAY)).toMatchObject([
+  expect(forecastBatches(batches, 1, TODAY)).toMatchObject([
     { unusedQty: '0', usedUpOn: shiftDay(TODAY, 99) },
     { unusedQty: '80', usedUpOn: null },
   ]);
 });
 
+test('a forecast of fractional quantities has no floating-point residue', () => {
+  expect(forecastBatches([buildBatch('a', 1.005, 2)], 0.1, TODAY)).toMatchObject([
+    { unusedQty: '0.705' },
+  ]);
+});
+
 test.for([
-  [-2, '90'],
-  [-30, '42'],
-  [-400, '14'],
+  [-2, 90],
+  [-30, 42],
+  [-400, 14],
 ])('1,260 used since day %i is %s a day', ([offset, expected]) => {
-  expect(calculateDailyUse('1260', shiftDay(TODAY, offset), TODAY).toFixed()).toBe(expected);
+  expect(calculateDailyUse('1260', shiftDay(TODAY, offset), TODAY)).toBe(expected);
 });
 
 test('the reorder plan ignores stock that expires first, and rounds up to packs', () => {
-  const dailyUse = new Decimal(2);
+  const dailyUse = 2;
   const forecasts = forecastBatches([buildBatch('a', 500, 4)], dailyUse, TODAY);
   expect(planReorder({ reorderLevel: '10', packSize: '24' }, forecasts, dailyUse, TODAY)).toEqual({
     daysOfCover: 5,
@@ -75,10 +81,8 @@ test('the reorder plan ignores stock that expires first, and rounds up to packs'
 });
 
 test('an unused item with long-dated stock needs no order', () => {
-  const forecasts = forecastBatches([buildBatch('a', 50, 400)], new Decimal(0), TODAY);
-  expect(
-    planReorder({ reorderLevel: '10', packSize: null }, forecasts, new Decimal(0), TODAY),
-  ).toBeNull();
+  const forecasts = forecastBatches([buildBatch('a', 50, 400)], 0, TODAY);
+  expect(planReorder({ reorderLevel: '10', packSize: null }, forecasts, 0, TODAY)).toBeNull();
 });
 
 test.for([

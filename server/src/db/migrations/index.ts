@@ -9,6 +9,8 @@ import prescriptions from './008_prescriptions';
 import followUps from './009_follow_ups';
 import content from './010_content';
 import history from './011_history';
+import itemSales from './012_item_sales';
+import uncompressedResponses from './013_uncompressed_responses';
 
 /** Applied in name order. A released migration is never edited: add a new one. */
 export const MIGRATIONS: Record<string, string> = {
@@ -23,4 +25,6 @@ export const MIGRATIONS: Record<string, string> = {
   '009_follow_ups': followUps,
   '010_content': content,
   '011_history': history,
+  '012_item_sales': itemSales,
+  '013_uncompressed_responses': uncompressedResponses,
 };

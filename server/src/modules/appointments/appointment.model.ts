@@ -1,47 +1,53 @@
 import type { Appointment } from '@loquat/domain/appointments/appointment.api';
 import { toInstantRange } from '@loquat/domain/clinic/clinicDay';
 import type { PageInput } from '@loquat/domain/common/endpoint';
-import type { Period } from '@loquat/domain/common/period';
-import { sql, type Insertable, type Updateable } from 'kysely';
-import { fetchPage } from '../../db/queries';
+import { sql, type Expression, type Insertable, type Updateable } from 'kysely';
+import { compileClinicQuery, type Placeholder, type QueryContext } from '../../db/compileOnce';
+import { fetchPage } from '../../db/paging';
 import type { ClinicContext, DatabaseContext } from '../../shared/context';
 import { embedPatientSummary } from '../patients/patient.model';
 import type { AppointmentTable } from './appointment.tables';
 
-function buildAppointmentQuery({ db, clinic }: ClinicContext) {
-  const localStart = sql`(start at time zone ${clinic.timeZone})`;
-  return db
+function buildAppointmentQuery({ db, clinic }: QueryContext, filter: Expression<boolean>) {
+  // Sorted first, so that PostgreSQL sends rows while it looks up the later ones' patients.
+  const sortedRows = db
     .selectFrom('appointments')
     .innerJoin('staff', 'staff.id', 'appointments.doctorId')
-    .select(['appointments.id', 'appointments.clinicId', 'patientId', 'doctorId', 'start', 'end'])
+    .selectAll('appointments')
+    .select([
+      'staff.name as doctorName',
+      sql`start at time zone ${clinic.timeZone}`.as('localStart'),
+    ])
+    .where('appointments.clinicId', '=', clinic.id)
+    .where(filter)
+    .orderBy('start')
+    .orderBy('appointments.id');
+  return db
+    .selectFrom(sortedRows.as('appointment'))
+    .select(['id', 'clinicId', 'patientId', 'doctorId', 'doctorName', 'start', 'end'])
     .select((eb) => [
       'source',
       'reason',
       'status',
-      sql<string>`${localStart}::date`.as('day'),
-      sql<string>`to_char(${localStart}, 'HH24:MI')`.as('time'),
-      'staff.name as doctorName',
-      embedPatientSummary(eb.ref('appointments.patientId')),
+      sql<string>`local_start::date`.as('day'),
+      sql<string>`to_char(local_start, 'HH24:MI')`.as('time'),
+      embedPatientSummary(eb.ref('appointment.patientId')),
     ])
-    .where('appointments.clinicId', '=', clinic.id)
     .orderBy('start')
-    .orderBy('appointments.id');
+    .orderBy('id');
 }
 
-export function selectAppointments(context: ClinicContext, period: Period) {
-  const { start, end } = toInstantRange(period, context.clinic.timeZone);
-  return buildAppointmentQuery(context)
-    .where('start', '>=', start)
-    .where('start', '<', end)
-    .execute();
-}
+export const selectAppointments = compileClinicQuery(
+  (context, start: Placeholder<string>, end: Placeholder<string>) =>
+    buildAppointmentQuery(context, sql`start >= ${start} and start < ${end}`),
+);
 
 export function selectRequests(context: ClinicContext, page: PageInput) {
-  return fetchPage(buildAppointmentQuery(context).where('status', '=', 'requested'), page);
+  return fetchPage(buildAppointmentQuery(context, sql`status = 'requested'`), page);
 }
 
 export function findAppointment(context: ClinicContext, id: string) {
-  return buildAppointmentQuery(context).where('appointments.id', '=', id).executeTakeFirst();
+  return buildAppointmentQuery(context, sql`appointments.id = ${id}`).executeTakeFirst();
 }
 
 export function lockAppointment({ db, clinic }: ClinicContext, id: string) {
@@ -123,7 +129,7 @@ export function insertAppointment(
     .executeTakeFirstOrThrow();
 }
 
-function buildUpdateQuery({ db, clinic }: ClinicContext, changes: Updateable<AppointmentTable>) {
+function buildUpdateQuery({ db, clinic }: QueryContext, changes: Updateable<AppointmentTable>) {
   return db.updateTable('appointments').set(changes).where('clinicId', '=', clinic.id);
 }
 
@@ -135,9 +141,9 @@ export async function updateAppointmentRow(
   await buildUpdateQuery(context, changes).where('id', '=', id).execute();
 }
 
-export async function markNoShows(context: ClinicContext, latestStart: Date): Promise<void> {
-  await buildUpdateQuery(context, { status: 'no_show' })
+export const markNoShows = compileClinicQuery((context, latestStart: Placeholder<string>) =>
+  buildUpdateQuery(context, { status: 'no_show' })
     .where('status', '=', sql.lit('confirmed'))
-    .where('start', '<=', latestStart.toISOString())
-    .execute();
-}
+    .where('start', '<=', latestStart)
+    .returning('id'),
+);

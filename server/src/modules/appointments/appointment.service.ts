@@ -1,5 +1,5 @@
 import type { Appointment, appointmentApi } from '@loquat/domain/appointments/appointment.api';
-import { getClinicDay } from '@loquat/domain/clinic/clinicDay';
+import { getClinicDay, toInstantRange } from '@loquat/domain/clinic/clinicDay';
 import type { ParsedInput } from '@loquat/domain/common/endpoint';
 import type { Period } from '@loquat/domain/common/period';
 import { subMinutes } from 'date-fns/subMinutes';
@@ -36,8 +36,12 @@ export async function lockDoctorCalendar(context: ClinicContext, doctorId: strin
 }
 
 export async function listAppointments(context: ClinicContext, period: Period) {
-  await markNoShows(context, subMinutes(context.now, NO_SHOW_AFTER_MINUTES));
-  return { items: await selectAppointments(context, period) };
+  const { start, end } = toInstantRange(period, context.clinic.timeZone);
+  const [items, newNoShows] = await Promise.all([
+    selectAppointments(context, start, end),
+    markNoShows(context, subMinutes(context.now, NO_SHOW_AFTER_MINUTES).toISOString()),
+  ]);
+  return { items: newNoShows.length > 0 ? await selectAppointments(context, start, end) : items };
 }
 
 export async function createAppointment(

@@ -1,17 +1,18 @@
 import type { Schedule } from '@loquat/domain/appointments/schedule';
-import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import { buildJsonRow } from '../../db/queries';
 import type { ClinicContext } from '../../shared/context';
 import { buildStaffQuery } from '../staff/staff.model';
+
+const SCHEDULE_COLUMNS = ['weeklyHours', 'slotMinutes', 'daysOff', 'isPublic'] as const;
 
 export function selectStaffWithSchedules(context: ClinicContext) {
   return buildStaffQuery(context)
     .select((eb) =>
-      jsonObjectFrom(
-        eb
-          .selectFrom('doctorSchedules')
-          .select(['weeklyHours', 'slotMinutes', 'daysOff', 'isPublic'])
-          .whereRef('doctorId', '=', 'staff.id'),
-      ).as('schedule'),
+      eb
+        .selectFrom('doctorSchedules')
+        .select(buildJsonRow('doctorSchedules', SCHEDULE_COLUMNS).as('schedule'))
+        .whereRef('doctorId', '=', 'staff.id')
+        .as('schedule'),
     )
     .execute();
 }

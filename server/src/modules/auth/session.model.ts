@@ -1,6 +1,6 @@
 import type { User } from '@loquat/domain/auth/auth.api';
-import { sql } from 'kysely';
-import { compileOnce, type Bind } from '../../db/compileOnce';
+import { compileOnce, type Placeholder } from '../../db/compileOnce';
+import { buildJsonRow } from '../../db/queries';
 import type { DatabaseContext, Identity, UserContext } from '../../shared/context';
 import { STAFF_COLUMNS } from '../staff/staff.model';
 
@@ -44,38 +44,31 @@ export async function deleteUserSessions({ db }: DatabaseContext, userId: string
   await db.deleteFrom('sessions').where('userId', '=', userId).execute();
 }
 
-const selectIdentity = compileOnce((db, bind: Bind<{ tokenHash: string; now: Date }>) =>
+const selectIdentity = compileOnce((db, tokenHash: Placeholder<string>, now: Placeholder<string>) =>
   db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
-    .leftJoin(db.selectFrom('staff').select(STAFF_COLUMNS).as('staff'), (join) =>
+    .leftJoin('staff', (join) =>
       join.onRef('staff.userId', '=', 'users.id').on((eb) => eb.ref('staff.active')),
     )
     .leftJoin('clinics', 'clinics.id', 'staff.clinicId')
     .selectAll('clinics')
     .select((eb) => [
       eb.fn.toJson('users').as('user'),
-      sql<Identity['staff']>`to_json(staff)`.as('staff'),
+      buildJsonRow('staff', STAFF_COLUMNS).as('staff'),
     ])
-    .where(
-      'sessions.tokenHash',
-      '=',
-      bind(({ tokenHash }) => tokenHash),
-    )
-    .where(
-      'sessions.expiresAt',
-      '>',
-      bind(({ now }) => now.toISOString()),
-    ),
+    .where('sessions.tokenHash', '=', tokenHash)
+    .where('sessions.expiresAt', '>', now),
 );
 
 export async function findIdentity(
   { db, now }: DatabaseContext,
   tokenHash: string,
 ): Promise<Identity | undefined> {
-  const [row] = await selectIdentity(db, { tokenHash, now });
+  const [row] = await selectIdentity(db, tokenHash, now.toISOString());
   if (!row) return undefined;
-
   const { user, staff, ...clinic } = row;
-  return { tokenHash, user, staff, clinic: staff ? (clinic as Identity['clinic']) : null };
+  return clinic.id
+    ? { tokenHash, user, staff, clinic: clinic as Identity['clinic'] }
+    : { tokenHash, user, staff: null, clinic: null };
 }

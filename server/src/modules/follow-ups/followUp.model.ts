@@ -1,7 +1,7 @@
 import type { ParsedInput } from '@loquat/domain/common/endpoint';
 import type { followUpApi } from '@loquat/domain/follow-ups/followUp.api';
-import type { Insertable, UpdateObject } from 'kysely';
-import { fetchPage } from '../../db/queries';
+import { sql, type Insertable, type UpdateObject } from 'kysely';
+import { fetchPage } from '../../db/paging';
 import type { Tables } from '../../db/tables';
 import type { ClinicContext } from '../../shared/context';
 import { embedPatientSummary } from '../patients/patient.model';
@@ -29,7 +29,9 @@ export function selectFollowUps(
   if (input.patientId) query = query.where('patientId', '=', input.patientId);
   if (input.doctorId) query = query.where('doctorId', '=', input.doctorId);
   query = input.group
-    ? query.where('status', '=', 'due').where('due', DUE_DAY_OPERATORS[input.group], context.today)
+    ? query
+        .where('status', '=', sql.lit('due'))
+        .where('due', DUE_DAY_OPERATORS[input.group], context.today)
     : query.orderBy('closedAt', (order) => order.desc().nullsFirst());
   return fetchPage(query.orderBy('due').orderBy('followUps.id'), input);
 }

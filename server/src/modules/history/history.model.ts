@@ -1,10 +1,17 @@
 import type { ParsedInput } from '@loquat/domain/common/endpoint';
 import type { historyApi } from '@loquat/domain/history/history.api';
+import { mapKeys } from 'es-toolkit';
 import { sql } from 'kysely';
-import { fetchPage } from '../../db/queries';
+import { fetchPage } from '../../db/paging';
+import { toPropertyName } from '../../db/rows';
 import type { ClinicContext } from '../../shared/context';
 
-export function selectHistory(
+/** The trigger stores values under their column names. */
+function toFieldValues(columnValues: Record<string, unknown>) {
+  return mapKeys(columnValues, (_value, column) => toPropertyName(column));
+}
+
+export async function selectHistory(
   { db, clinic }: ClinicContext,
   { entity, patientId, ...page }: ParsedInput<typeof historyApi.list>,
 ) {
@@ -23,5 +30,11 @@ export function selectHistory(
     query = query.where(sql<boolean>`subject_id = any(array(
       select id from patients where id = ${patientId} or merged_into_id = ${patientId}))`);
   }
-  return fetchPage(query, page);
+  const { items, nextCursor } = await fetchPage(query, page);
+  const entries = items.map(({ before, after, ...entry }) => ({
+    ...entry,
+    before: before && toFieldValues(before),
+    after: toFieldValues(after),
+  }));
+  return { items: entries, nextCursor };
 }

@@ -1,9 +1,9 @@
 import type { PageInput } from '@loquat/domain/common/endpoint';
 import type { PatientIdentity } from '@loquat/domain/patients/duplicates';
 import { expressionBuilder, sql, type Expression, type Insertable, type Updateable } from 'kysely';
-import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import { buildBulkInsert } from '../../db/bulkInsert';
-import { fetchPage, matchesAnyId } from '../../db/queries';
+import { fetchPage } from '../../db/paging';
+import { buildJsonRow, matchesAnyId } from '../../db/queries';
 import type { Tables } from '../../db/tables';
 import type { ClinicContext } from '../../shared/context';
 import type { PatientTable } from './patient.tables';
@@ -32,11 +32,13 @@ const PATIENT_COLUMNS = [
 
 /** A `patient` column for another table's query. `patientId` refers to the outer row. */
 export function embedPatientSummary(patientId: Expression<string>) {
-  const summaryQuery = expressionBuilder<Tables>()
+  return expressionBuilder<Tables>()
     .selectFrom('patients')
-    .select(SUMMARY_COLUMNS)
-    .where('patients.id', '=', patientId);
-  return jsonObjectFrom(summaryQuery).$notNull().as('patient');
+    .select(buildJsonRow('patients', SUMMARY_COLUMNS).as('summary'))
+    .where('patients.id', '=', patientId)
+    .$asScalar()
+    .$notNull()
+    .as('patient');
 }
 
 function buildUnfilteredQuery({ db, clinic }: ClinicContext) {

@@ -1,5 +1,5 @@
 import type { PageInput } from '@loquat/domain/common/endpoint';
-import { fetchPage } from '../../db/queries';
+import { fetchPage } from '../../db/paging';
 import type { ClinicContext, StaffContext } from '../../shared/context';
 
 function buildNoteQuery({ db, clinic }: ClinicContext) {

@@ -2,7 +2,8 @@ import type { Page, ParsedInput } from '@loquat/domain/common/endpoint';
 import { normalizeSearchTerm } from '@loquat/domain/common/search';
 import type { Patient, patientApi } from '@loquat/domain/patients/patient.api';
 import { sql } from 'kysely';
-import { fetchPage, toSubstringPattern } from '../../db/queries';
+import { fetchPage } from '../../db/paging';
+import { toSubstringPattern } from '../../db/queries';
 import type { ClinicContext } from '../../shared/context';
 import { buildPatientQuery } from './patient.model';
 
@@ -29,8 +30,11 @@ export async function searchPatients(
   const recordNumber = Number(RECORD_NUMBER_TERM.exec(term)?.[1]);
   if (!recordNumber) return fetchPage(query, input);
 
-  const page = await fetchPage(query.where('recordNumber', '<>', recordNumber), input);
-  if (input.cursor > 0) return page;
-  const exact = await buildPatientQuery(context).where('recordNumber', '=', recordNumber).execute();
+  const [page, exact] = await Promise.all([
+    fetchPage(query.where('recordNumber', '<>', recordNumber), input),
+    input.cursor > 0
+      ? []
+      : buildPatientQuery(context).where('recordNumber', '=', recordNumber).execute(),
+  ]);
   return { ...page, items: [...exact, ...page.items] };
 }

@@ -17,25 +17,25 @@ export async function planAllocations(
   return allocateStock(demands, await selectStockBatches(context, itemIds), context.today);
 }
 
-/** Deducts all of `demands` or throws INSUFFICIENT_STOCK. The caller holds the items' locks. */
+/** Deducts all or throws INSUFFICIENT_STOCK. The caller locked `items` before it planned. */
 export async function deductStock(
   context: StaffContext,
-  demands: readonly (Demand & { name: string; unit: string })[],
+  allocations: readonly Allocation[],
+  items: readonly { id: string; name: string; unit: string }[],
   move: Pick<NewStockMove, 'type' | 'refId' | 'reason'>,
 ) {
-  const allocations = await planAllocations(context, demands);
   const shortages = allocations.filter(hasShortage).map(({ itemId, shortage }) => {
-    const { name, unit } = requireFound(demands.find((demand) => demand.itemId === itemId));
+    const { name, unit } = requireFound(items.find((item) => item.id === itemId));
     return { itemId, name, unit, shortage };
   });
   if (shortages.length > 0) throw new DomainError('INSUFFICIENT_STOCK', { shortages });
 
   const picks = allocations.flatMap(({ itemId, picks }) =>
-    picks.map((pick) => ({ ...pick, itemId })),
+    picks.map((pick) => ({ itemId, ...pick })),
   );
   await insertStockMoves(
     context,
-    picks.map((pick) => ({ ...move, ...pick, qty: `-${pick.qty}` })),
+    picks.map(({ itemId, batchId, qty }) => ({ itemId, batchId, qty: `-${qty}`, ...move })),
   );
   return picks;
 }

@@ -1,13 +1,15 @@
 import { shiftDay } from '@loquat/domain/common/days';
 import type { ParsedInput } from '@loquat/domain/common/endpoint';
 import { normalizeSearchTerm } from '@loquat/domain/common/search';
-import type { StockBatch } from '@loquat/domain/pharmacy/allocation';
+import { ALERT_ROW_COUNT } from '@loquat/domain/dashboard/dashboard.api';
 import type { batchApi } from '@loquat/domain/pharmacy/batch.api';
 import { getLotKey, type Lot } from '@loquat/domain/pharmacy/lot';
 import { hasPermission } from '@loquat/domain/staff/permissions';
 import { sql, type Insertable, type Updateable } from 'kysely';
-import { buildBulkInsert } from '../../db/bulkInsert';
-import { fetchPage, matchesAnyId, toSubstringPattern } from '../../db/queries';
+import { insertRows } from '../../db/bulkInsert';
+import { compileClinicQuery, type Placeholder, type QueryContext } from '../../db/compileOnce';
+import { fetchPage } from '../../db/paging';
+import { matchesAnyId, toSubstringPattern } from '../../db/queries';
 import type { ClinicContext, StaffContext } from '../../shared/context';
 import { embedItemLabel } from './item.model';
 import type { BatchTable } from './pharmacy.tables';
@@ -19,17 +21,23 @@ export function matchesBatchNo(batchNo: string) {
   return sql<boolean>`upper(batches.batch_no) = upper(${batchNo})`;
 }
 
-function buildStockBatchQuery({ db, clinic }: ClinicContext) {
+function buildStockBatchQuery({ db, clinic }: QueryContext) {
   return db
     .selectFrom('batches')
     .select(['id', 'itemId', 'batchNo', 'expiry', 'receivedAt', 'qtyOnHand', 'held'])
     .where('clinicId', '=', clinic.id);
 }
 
-function buildBatchQuery(context: StaffContext) {
+function buildUnlabelledBatchQuery(context: StaffContext) {
   return buildStockBatchQuery(context)
-    .select((eb) => ['supplier', 'holdReason', embedItemLabel(eb.ref('batches.itemId'))])
+    .select(['supplier', 'holdReason'])
     .$if(hasPermission(context.staff, 'manageStock'), (query) => query.select('unitCost'));
+}
+
+function buildBatchQuery(context: StaffContext) {
+  return buildUnlabelledBatchQuery(context).select((eb) =>
+    embedItemLabel(eb.ref('batches.itemId')),
+  );
 }
 
 export function selectBatches(context: StaffContext, input: ParsedInput<typeof batchApi.list>) {
@@ -63,7 +71,11 @@ export function searchBatchesInStock(
 }
 
 export function selectAllBatchesInStock(context: StaffContext) {
-  return buildBatchQuery(context).where(HAS_STOCK).orderBy('expiry').orderBy('id').execute();
+  return buildUnlabelledBatchQuery(context)
+    .where(HAS_STOCK)
+    .orderBy('expiry')
+    .orderBy('id')
+    .execute();
 }
 
 /** Returns the batches in the order of `ids`. */
@@ -75,26 +87,21 @@ export function selectBatchesByIds(context: StaffContext, ids: readonly string[]
 }
 
 /** Includes expired batches. Each row carries the `totalCount` of expiring batches. */
-export function selectExpiringBatches(context: StaffContext, limit: number) {
+export function selectExpiringBatches(context: StaffContext) {
   return buildBatchQuery(context)
     .select((eb) => eb.fn.countAll<number>().over().as('totalCount'))
     .where(HAS_STOCK)
     .where('expiry', '<=', shiftDay(context.today, context.clinic.expiryWarnDays))
     .orderBy('expiry')
     .orderBy('id')
-    .limit(limit)
+    .limit(sql.lit(ALERT_ROW_COUNT))
     .execute();
 }
 
-export function selectStockBatches(
-  context: ClinicContext,
-  itemIds: readonly string[],
-): Promise<StockBatch[]> {
-  return buildStockBatchQuery(context)
-    .where(matchesAnyId('itemId', itemIds))
-    .where(HAS_STOCK)
-    .execute();
-}
+export const selectStockBatches = compileClinicQuery(
+  (context, itemIds: Placeholder<readonly string[]>) =>
+    buildStockBatchQuery(context).where(matchesAnyId('itemId', itemIds)).where(HAS_STOCK),
+);
 
 /** Every delivery of the lot, empty ones included. */
 export function selectLotBatches(context: StaffContext, { itemId, batchNo }: Lot) {
@@ -130,7 +137,7 @@ export type NewBatch = Omit<Insertable<BatchTable>, 'clinicId' | 'receivedAt'>;
 
 export async function insertBatches({ db, clinic, now }: ClinicContext, batches: NewBatch[]) {
   const rows = batches.map((batch) => ({ ...batch, clinicId: clinic.id, receivedAt: now }));
-  await buildBulkInsert(db, 'batches', rows).execute();
+  await insertRows(db, 'batches', rows);
 }
 
 export async function updateBatchRow(

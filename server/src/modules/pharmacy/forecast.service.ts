@@ -1,6 +1,5 @@
-import { getClinicDay } from '@loquat/domain/clinic/clinicDay';
 import { shiftDay } from '@loquat/domain/common/days';
-import { calculateAmount, Decimal } from '@loquat/domain/common/decimal';
+import { calculateAmount } from '@loquat/domain/common/decimal';
 import { compareAllocationOrder } from '@loquat/domain/pharmacy/allocation';
 import {
   calculateDailyUse,
@@ -10,65 +9,61 @@ import {
 import { planReorder } from '@loquat/domain/pharmacy/reorder';
 import type { ExpiryRow, ReorderRow } from '@loquat/domain/pharmacy/stock.api';
 import { subDays } from 'date-fns/subDays';
-import { groupBy, sortBy } from 'es-toolkit';
+import { groupBy, keyBy, round, sortBy } from 'es-toolkit';
 import type { StaffContext } from '../../shared/context';
 import { selectAllBatchesInStock } from './batch.model';
 import { selectCatalog } from './inventory.model';
-import { selectRecentUse } from './ledger.model';
+import { selectForecastItems, selectRecentUse } from './usage.model';
 
-async function loadForecaster(context: StaffContext) {
-  const { clinic, today } = context;
-  const [batches, recentUse] = await Promise.all([
-    selectAllBatchesInStock(context),
+async function forecastItems(context: StaffContext) {
+  const { today } = context;
+  const [usedQtyById, batches, items] = await Promise.all([
     selectRecentUse(context),
+    selectAllBatchesInStock(context),
+    selectForecastItems(context),
   ]);
   const batchesByItemId = groupBy(batches, (batch) => batch.itemId);
-  const useByItemId = new Map(recentUse.map((use) => [use.itemId, use]));
-
-  function forecastItem(itemId: string) {
-    const use = useByItemId.get(itemId);
-    const dailyUse = use
-      ? calculateDailyUse(use.usedQty, getClinicDay(use.firstReceivedAt, clinic.timeZone), today)
-      : new Decimal(0);
-    return { dailyUse, forecasts: forecastBatches(batchesByItemId[itemId] ?? [], dailyUse, today) };
-  }
-  return { stockedItemIds: Object.keys(batchesByItemId), forecastItem };
+  return items.map(({ id, firstReceivedOn, ...label }) => {
+    const dailyUse = calculateDailyUse(usedQtyById.get(id) ?? '0', firstReceivedOn ?? today, today);
+    const forecasts = forecastBatches(batchesByItemId[id] ?? [], dailyUse, today);
+    return { id, label, dailyUse, forecasts };
+  });
 }
 
-function addCosts(row: ExpiryRow): ExpiryRow {
-  if (row.unitCost === undefined) return row;
+function calculateCosts({ unitCost, qtyOnHand, unusedQty }: Omit<ExpiryRow, 'item'>) {
+  if (unitCost === undefined) return {};
   return {
-    ...row,
-    cost: calculateAmount(row.qtyOnHand, row.unitCost),
-    costAtRisk: calculateAmount(row.unusedQty, row.unitCost),
+    cost: calculateAmount(qtyOnHand, unitCost),
+    costAtRisk: calculateAmount(unusedQty, unitCost),
   };
 }
 
 export async function getExpiryForecast(context: StaffContext): Promise<{ items: ExpiryRow[] }> {
-  const { stockedItemIds, forecastItem } = await loadForecaster(context);
   const lastWarningDay = shiftDay(context.today, context.clinic.expiryWarnDays);
   const newSince = subDays(context.now, MIN_USAGE_WINDOW_DAYS).toISOString();
-  const items = stockedItemIds
-    .map(forecastItem)
-    .flatMap(({ dailyUse, forecasts }) => {
-      // An item that has only just arrived is unused so far, but not yet idle.
-      const isForecastKnown = dailyUse.gt(0) || forecasts.some((row) => row.receivedAt < newSince);
-      return forecasts.filter(
+  const rows = (await forecastItems(context)).flatMap(({ label, dailyUse, forecasts }) => {
+    // An item that has only just arrived is unused so far, but not yet idle.
+    const isForecastKnown = dailyUse > 0 || forecasts.some((row) => row.receivedAt < newSince);
+    return forecasts
+      .filter(
         (row) =>
           row.expiry <= lastWarningDay || row.held || (isForecastKnown && row.unusedQty !== '0'),
-      );
-    })
-    .sort(compareAllocationOrder)
-    .map(addCosts);
-  return { items };
+      )
+      .map((row) => ({ item: label, ...calculateCosts(row), ...row }));
+  });
+  return { items: rows.sort(compareAllocationOrder) };
 }
 
 export async function getReorderList(context: StaffContext): Promise<{ items: ReorderRow[] }> {
-  const { forecastItem } = await loadForecaster(context);
-  const rows = (await selectCatalog(context)).flatMap((item) => {
-    const { dailyUse, forecasts } = forecastItem(item.id);
+  const [itemForecasts, catalog] = await Promise.all([
+    forecastItems(context),
+    selectCatalog(context),
+  ]);
+  const forecastsByItemId = keyBy(itemForecasts, ({ id }) => id);
+  const rows = catalog.flatMap((item) => {
+    const { dailyUse = 0, forecasts = [] } = forecastsByItemId[item.id] ?? {};
     const plan = planReorder(item, forecasts, dailyUse, context.today);
-    return plan ? { ...item, ...plan, dailyUse: dailyUse.toDecimalPlaces(2).toFixed() } : [];
+    return plan ? { ...item, ...plan, dailyUse: String(round(dailyUse, 2)) } : [];
   });
   return { items: sortBy(rows, [(row) => row.daysOfCover ?? Infinity]) };
 }

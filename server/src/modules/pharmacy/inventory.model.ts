@@ -1,9 +1,12 @@
 import { shiftDay, type Day } from '@loquat/domain/common/days';
 import type { ParsedInput } from '@loquat/domain/common/endpoint';
 import { normalizeSearchTerm } from '@loquat/domain/common/search';
+import { ALERT_ROW_COUNT } from '@loquat/domain/dashboard/dashboard.api';
 import type { itemApi, StockFilter } from '@loquat/domain/pharmacy/item.api';
 import { sql } from 'kysely';
-import { fetchPage, toSubstringPattern } from '../../db/queries';
+import { compileClinicQuery, type Parameter, type QueryContext } from '../../db/compileOnce';
+import { fetchPage } from '../../db/paging';
+import { toSubstringPattern } from '../../db/queries';
 import type { ClinicContext } from '../../shared/context';
 import { HAS_STOCK, matchesBatchNo } from './batch.model';
 import { buildItemQuery } from './item.model';
@@ -12,20 +15,22 @@ function sumStock(condition = sql`true`) {
   return sql<string>`coalesce(sum(qty_on_hand) filter (where ${condition}), 0)`;
 }
 
-/** An aggregate over `batches`. */
-export function sumUsableStock(today: Day) {
-  return sumStock(sql`expiry >= ${today} and not held`);
+/** A condition on `batches`. */
+export function isUsableOn(today: Parameter<Day>) {
+  return sql<boolean>`has_stock and expiry >= ${today} and not held`;
 }
 
-function buildInventoryQuery(context: ClinicContext, filter?: StockFilter) {
-  const { clinic, today } = context;
-  const query = buildItemQuery(context)
+const IS_LOW = sql<boolean>`stock.usable_qty <= items.reorder_level`;
+
+function buildInventoryQuery(context: QueryContext) {
+  const { today } = context;
+  return buildItemQuery(context)
     .crossJoinLateral((eb) =>
       eb
         .selectFrom('batches')
         .select([
           sumStock().as('qtyOnHand'),
-          sumUsableStock(today).as('usableQty'),
+          sumStock(isUsableOn(today)).as('usableQty'),
           sumStock(sql`expiry < ${today}`).as('expiredQty'),
           sql<string | null>`min(expiry)`.as('nearestExpiry'),
         ])
@@ -35,10 +40,14 @@ function buildInventoryQuery(context: ClinicContext, filter?: StockFilter) {
     )
     .selectAll('stock')
     .where('items.deletedAt', 'is', null);
+}
 
+function buildFilteredQuery(context: ClinicContext, filter?: StockFilter) {
+  const { clinic, today } = context;
+  const query = buildInventoryQuery(context);
   switch (filter) {
     case 'low':
-      return query.whereRef('stock.usableQty', '<=', 'items.reorderLevel');
+      return query.where(IS_LOW);
     case 'expiring':
       return query.where('stock.nearestExpiry', '<=', shiftDay(today, clinic.expiryWarnDays));
     case 'expired':
@@ -50,7 +59,7 @@ function buildInventoryQuery(context: ClinicContext, filter?: StockFilter) {
 
 export function searchInventory(context: ClinicContext, input: ParsedInput<typeof itemApi.list>) {
   const term = normalizeSearchTerm(input.q ?? '');
-  let query = buildInventoryQuery(context, input.filter).orderBy('searchText').orderBy('id');
+  let query = buildFilteredQuery(context, input.filter).orderBy('searchText').orderBy('id');
   // A recall notice names a batch number.
   const itemIdsWithBatchNo = context.db
     .selectFrom('batches')
@@ -71,14 +80,19 @@ export function selectCatalog(context: ClinicContext) {
 }
 
 /** Most depleted first. Each row carries the `totalCount` of low-stock items. */
-export function selectLowStockItems(context: ClinicContext, limit: number) {
-  return buildInventoryQuery(context, 'low')
+export const selectLowStockItems = compileClinicQuery((context) => {
+  // Rules out most items without summing their batches.
+  const hasNoAmpleBatch = sql<boolean>`not exists (select from batches
+    where clinic_id = ${context.clinic.id} and item_id = items.id
+      and ${isUsableOn(context.today)} and qty_on_hand > items.reorder_level)`;
+  return buildInventoryQuery(context)
+    .where(hasNoAmpleBatch)
+    .where(IS_LOW)
     .select((eb) => eb.fn.countAll<number>().over().as('totalCount'))
     .orderBy(sql`stock.usable_qty / nullif(items.reorder_level, 0) nulls first`)
     .orderBy('id')
-    .limit(limit)
-    .execute();
-}
+    .limit(sql.lit(ALERT_ROW_COUNT));
+});
 
 export function findItemWithStock(context: ClinicContext, { id }: { id: string }) {
   return buildInventoryQuery(context).where('id', '=', id).executeTakeFirst();

@@ -1,14 +1,15 @@
 import type { ItemInput } from '@loquat/domain/pharmacy/item.api';
 import { expressionBuilder, sql, type Expression, type Insertable, type Updateable } from 'kysely';
-import { jsonObjectFrom } from 'kysely/helpers/postgres';
-import { buildBulkInsert } from '../../db/bulkInsert';
+import { jsonBuildObject } from 'kysely/helpers/postgres';
+import { insertRows } from '../../db/bulkInsert';
+import { compileClinicQuery, type Placeholder, type QueryContext } from '../../db/compileOnce';
 import { matchesAnyId } from '../../db/queries';
 import type { Tables } from '../../db/tables';
 import type { ClinicContext } from '../../shared/context';
 import type { ItemTable } from './pharmacy.tables';
 
 /** Includes deleted items. */
-export function buildItemQuery({ db, clinic }: ClinicContext) {
+export function buildItemQuery({ db, clinic }: QueryContext) {
   return db.selectFrom('items').selectAll('items').where('items.clinicId', '=', clinic.id);
 }
 
@@ -24,34 +25,43 @@ export function findIdenticalItem(
 
 /** An `item` column for another table's query. `itemId` refers to the outer row. */
 export function embedItemLabel(itemId: Expression<string>) {
-  const labelQuery = expressionBuilder<Tables>()
+  return expressionBuilder<Tables>()
     .selectFrom('items as labelled')
-    .select(['name', 'strength', 'kind', 'unit', 'packName'])
-    .select(sql<string | null>`pack_size::text`.as('packSize'))
-    .where('labelled.id', '=', itemId);
-  return jsonObjectFrom(labelQuery).$notNull().as('item');
+    .select((eb) =>
+      jsonBuildObject({
+        name: eb.ref('name'),
+        strength: eb.ref('strength'),
+        kind: eb.ref('kind'),
+        unit: eb.ref('unit'),
+        packName: eb.ref('packName'),
+        packSize: eb.cast<string | null>('packSize', 'text'),
+      }).as('label'),
+    )
+    .where('labelled.id', '=', itemId)
+    .$asScalar()
+    .$notNull()
+    .as('item');
+}
+
+type ItemIds = Placeholder<readonly string[]>;
+
+/** Locking in id order prevents deadlocks. */
+function buildLockQuery(context: QueryContext, ids: ItemIds) {
+  return buildItemQuery(context).where(matchesAnyId('id', ids)).orderBy('id');
 }
 
 /**
  * Serializes the stock changes of these items. Every stock write calls this before it reads
- * batches or locks a prescription. Locking in id order prevents deadlocks.
+ * batches or locks a prescription.
  */
-export function lockItems(context: ClinicContext, ids: readonly string[]) {
-  return buildItemQuery(context)
-    .where(matchesAnyId('id', ids))
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
-}
+export const lockItems = compileClinicQuery((context, ids: ItemIds) =>
+  buildLockQuery(context, ids).forNoKeyUpdate(),
+);
 
 /** Conflicts only with `lockItemExclusively`, so prescribing never waits for dispensing. */
-export function lockItemsForPrescribing(context: ClinicContext, ids: readonly string[]) {
-  return buildItemQuery(context)
-    .where(matchesAnyId('id', ids))
-    .orderBy('id')
-    .forKeyShare()
-    .execute();
-}
+export const lockItemsForPrescribing = compileClinicQuery((context, ids: ItemIds) =>
+  buildLockQuery(context, ids).forKeyShare(),
+);
 
 /** Blocks both stock changes and prescribing, for editing or deleting the item. */
 export function lockItemExclusively(context: ClinicContext, id: string) {
@@ -70,7 +80,7 @@ export async function insertItems(
   items: Omit<Insertable<ItemTable>, 'clinicId'>[],
 ): Promise<void> {
   const rows = items.map((item) => ({ ...item, clinicId: clinic.id }));
-  await buildBulkInsert(db, 'items', rows).execute();
+  await insertRows(db, 'items', rows);
 }
 
 export function updateItemRow(

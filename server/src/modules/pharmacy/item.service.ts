@@ -34,7 +34,7 @@ export async function getCatalog(context: ClinicContext) {
   const items = await selectCatalog(context);
   const pendingQtyById = await selectPendingQuantities(context);
   return {
-    items: items.map((item) => ({ ...item, pendingQty: pendingQtyById.get(item.id) ?? '0' })),
+    items: items.map((item) => ({ pendingQty: pendingQtyById.get(item.id) ?? '0', ...item })),
   };
 }
 

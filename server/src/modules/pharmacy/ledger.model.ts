@@ -2,10 +2,9 @@ import { toClinicInstant, toInstantRange } from '@loquat/domain/clinic/clinicDay
 import { shiftDay } from '@loquat/domain/common/days';
 import type { ParsedInput } from '@loquat/domain/common/endpoint';
 import type { Period } from '@loquat/domain/common/period';
-import { USAGE_WINDOW_DAYS } from '@loquat/domain/pharmacy/forecast';
 import type { stockApi } from '@loquat/domain/pharmacy/stock.api';
 import { sql } from 'kysely';
-import { fetchPage } from '../../db/queries';
+import { fetchPage } from '../../db/paging';
 import type { ClinicContext } from '../../shared/context';
 import { embedItemLabel } from './item.model';
 
@@ -77,25 +76,6 @@ export async function selectTurnover({ db, clinic }: ClinicContext, period: Peri
     .orderBy('items.searchText')
     .execute();
   return { items };
-}
-
-/** Each item's net use in the forecast's window, and when it was first received. */
-export function selectRecentUse({ db, clinic, today }: ClinicContext) {
-  const firstDay = shiftDay(today, 1 - USAGE_WINDOW_DAYS);
-  const windowStart = toClinicInstant(firstDay, '00:00', clinic.timeZone).toISOString();
-  return db
-    .selectFrom('stockMoves')
-    .select([
-      'itemId',
-      sql<string>`-sum(qty)`.as('usedQty'),
-      sql<string>`(select min(received_at) from batches
-        where item_id = stock_moves.item_id)`.as('firstReceivedAt'),
-    ])
-    .where('clinicId', '=', clinic.id)
-    .where('at', '>=', windowStart)
-    .where('type', 'in', ['dispense', 'use', 'undo'])
-    .groupBy('itemId')
-    .execute();
 }
 
 export async function selectMonthlyWriteOffs({ db, clinic }: ClinicContext) {

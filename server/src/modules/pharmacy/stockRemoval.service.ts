@@ -1,12 +1,12 @@
 import { Decimal } from '@loquat/domain/common/decimal';
 import type { ParsedInput } from '@loquat/domain/common/endpoint';
 import { isUsable } from '@loquat/domain/pharmacy/allocation';
-import type { Batch } from '@loquat/domain/pharmacy/batch.api';
+import type { StockBatch } from '@loquat/domain/pharmacy/allocation';
 import { isExpired } from '@loquat/domain/pharmacy/expiry';
 import type { stockApi } from '@loquat/domain/pharmacy/stock.api';
 import type { StaffContext } from '../../shared/context';
 import { DomainError } from '../../shared/errors';
-import { deductStock } from './allocation.service';
+import { deductStock, planAllocations } from './allocation.service';
 import { selectAllBatchesInStock } from './batch.model';
 import { lockBatch, lockBatches } from './batch.service';
 import { lockItems } from './item.model';
@@ -39,14 +39,13 @@ export async function recordItemUse(
   { itemId, qty, reason }: ParsedInput<typeof stockApi.useItem>,
 ) {
   const [item] = await lockItems(context, [itemId]);
-  const { name, unit } = requireActiveItem(item);
-  return {
-    items: await deductStock(context, [{ itemId, qty, name, unit }], { type: 'use', reason }),
-  };
+  const items = [requireActiveItem(item)];
+  const allocations = await planAllocations(context, [{ itemId, qty }]);
+  return { items: await deductStock(context, allocations, items, { type: 'use', reason }) };
 }
 
 export async function writeOffExpiredBatches(context: StaffContext) {
-  const needsWriteOff = (batch: Batch) =>
+  const needsWriteOff = (batch: StockBatch) =>
     isExpired(batch.expiry, context.today) && new Decimal(batch.qtyOnHand).gt(0);
   const batchIds = (await selectAllBatchesInStock(context))
     .filter(needsWriteOff)

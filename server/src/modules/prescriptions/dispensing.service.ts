@@ -4,9 +4,10 @@ import type {
   prescriptionApi,
   PrescriptionRecord,
 } from '@loquat/domain/prescriptions/prescription.api';
+import { awaitPipelined } from '../../db/transaction';
 import type { StaffContext } from '../../shared/context';
 import { DomainError, requireFound } from '../../shared/errors';
-import { deductStock } from '../pharmacy/allocation.service';
+import { deductStock, planAllocations } from '../pharmacy/allocation.service';
 import { lockItems, updateItemRow } from '../pharmacy/item.model';
 import { insertStockMoves, selectDispensedPicks } from '../pharmacy/stockMove.model';
 import { findPrescription } from './prescription.model';
@@ -19,24 +20,29 @@ function serializePicks(picks: readonly { batchId: string; qty: string }[]): str
     .join();
 }
 
-async function lockPrescriptionItems(context: StaffContext, id: string) {
-  // Lines are immutable, so they can be read before the locks are held.
-  const prescription = requireFound(await findPrescription(context, id));
-  const itemIds = prescription.lines.map((line) => line.itemId);
-  return { prescription, items: await lockItems(context, itemIds) };
+/** Lines are immutable, so they can be read before the locks are held. */
+function lockPrescriptionItems(context: StaffContext, { lines }: PrescriptionRecord) {
+  return lockItems(
+    context,
+    lines.map((line) => line.itemId),
+  );
 }
 
 export async function fillPrescription(
   context: StaffContext,
   { id, picks: shownPicks }: ParsedInput<typeof prescriptionApi.dispense>,
 ): Promise<PrescriptionRecord> {
-  const { prescription } = await lockPrescriptionItems(context, id);
+  const prescription = requireFound(await findPrescription(context, id));
 
   const changes = { status: 'dispensed', dispensedAt: context.now.toISOString() } as const;
-  const wasPending = await updatePrescriptionInStatus(context, id, 'pending', changes);
+  const [items, allocations, wasPending] = await awaitPipelined([
+    lockPrescriptionItems(context, prescription),
+    planAllocations(context, prescription.lines),
+    updatePrescriptionInStatus(context, id, 'pending', changes),
+  ]);
   if (!wasPending) throw new DomainError('PRESCRIPTION_NOT_PENDING');
 
-  const picks = await deductStock(context, prescription.lines, { type: 'dispense', refId: id });
+  const picks = await deductStock(context, allocations, items, { type: 'dispense', refId: id });
   if (shownPicks && serializePicks(shownPicks) !== serializePicks(picks)) {
     throw new DomainError('PICK_LIST_CHANGED');
   }
@@ -47,7 +53,8 @@ export async function undoDispense(
   context: StaffContext,
   { id, reason }: ParsedInput<typeof prescriptionApi.undoDispense>,
 ): Promise<PrescriptionRecord> {
-  const { prescription, items } = await lockPrescriptionItems(context, id);
+  const prescription = requireFound(await findPrescription(context, id));
+  const items = await lockPrescriptionItems(context, prescription);
   const { dispensedAt } = prescription;
   const dispensedOn = dispensedAt && getClinicDay(dispensedAt, context.clinic.timeZone);
   if (dispensedOn !== context.today) throw new DomainError('UNDO_NOT_POSSIBLE');

@@ -13,7 +13,7 @@ import { createFieldError } from '../../shared/errors';
 import { lockItemsForPrescribing } from '../pharmacy/item.model';
 import { requireActiveItem } from '../pharmacy/item.service';
 import type { ItemTable } from '../pharmacy/pharmacy.tables';
-import { insertPrescription } from './prescriptionWrite.model';
+import { insertPrescriptions } from './prescriptionWrite.model';
 
 interface PrescribingRequest {
   visit: { id: string; patient: { allergies: string } };
@@ -38,7 +38,7 @@ export function attachItems(
         zh: `${item.name}的剂量单位是${item.unit}。`,
       });
     }
-    return { ...line, item };
+    return { item, ...line };
   });
 }
 
@@ -57,7 +57,7 @@ export async function createPrescriptions(
     const lines = checked.lines.map(({ item: { name, strength, price }, ...line }) => {
       const qty = calculateLineQuantity(input, line);
       const amount = calculateAmount(qty, price);
-      return { ...line, id: randomUUID(), prescriptionId: id, name, strength, price, qty, amount };
+      return { id: randomUUID(), prescriptionId: id, name, strength, price, qty, amount, ...line };
     });
     const warnings = findSafetyWarnings(checked, items, visit.patient.allergies).map((warning) => ({
       ...warning,
@@ -78,6 +78,6 @@ export async function createPrescriptions(
       sentBack: false,
     };
   });
-  for (const prescription of prescriptions) await insertPrescription(context, prescription);
+  await insertPrescriptions(context, prescriptions);
   return prescriptions;
 }

@@ -2,35 +2,41 @@ import type { ParsedInput } from '@loquat/domain/common/endpoint';
 import type { prescriptionApi } from '@loquat/domain/prescriptions/prescription.api';
 import type { PrescriptionStatus } from '@loquat/domain/prescriptions/prescription.schema';
 import { sql, type ExpressionBuilder } from 'kysely';
-import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import { fetchPage, matchesAnyId } from '../../db/queries';
+import { jsonBuildObject } from 'kysely/helpers/postgres';
+import { compileClinicQuery, type Placeholder, type QueryContext } from '../../db/compileOnce';
+import { fetchPage } from '../../db/paging';
+import { matchesAnyId } from '../../db/queries';
 import type { Tables } from '../../db/tables';
 import type { ClinicContext } from '../../shared/context';
 import { embedPatientSummary } from '../patients/patient.model';
-import { sumUsableStock } from '../pharmacy/inventory.model';
+import { isUsableOn } from '../pharmacy/inventory.model';
 
 /** Decimals are cast to text, because JSON would carry them as floating-point numbers. */
 function embedLines(eb: ExpressionBuilder<Tables, 'prescriptions'>) {
-  const lineQuery = eb
+  return eb
     .selectFrom('prescriptionLines as line')
-    .select((line) => [
-      'line.id',
-      'line.prescriptionId',
-      'line.itemId',
-      'line.name',
-      'line.strength',
-      'line.unit',
-      'line.days',
-      'line.timesPerDay',
-      'line.usage',
-      line.cast<string>('line.dose', 'text').as('dose'),
-      line.cast<string>('line.qty', 'text').as('qty'),
-      line.cast<string>('line.price', 'text').as('price'),
-      line.cast<string>('line.amount', 'text').as('amount'),
-    ])
+    .select((line) => {
+      const lineObject = jsonBuildObject({
+        id: line.ref('line.id'),
+        prescriptionId: line.ref('line.prescriptionId'),
+        itemId: line.ref('line.itemId'),
+        name: line.ref('line.name'),
+        strength: line.ref('line.strength'),
+        unit: line.ref('line.unit'),
+        days: line.ref('line.days'),
+        timesPerDay: line.ref('line.timesPerDay'),
+        usage: line.ref('line.usage'),
+        dose: line.cast<string>('line.dose', 'text'),
+        qty: line.cast<string>('line.qty', 'text'),
+        price: line.cast<string>('line.price', 'text'),
+        amount: line.cast<string>('line.amount', 'text'),
+      });
+      return line.fn.jsonAgg(lineObject).orderBy('line.position').as('lines');
+    })
     .whereRef('line.prescriptionId', '=', 'prescriptions.id')
-    .orderBy('line.position');
-  return jsonArrayFrom(lineQuery).as('lines');
+    .$asScalar()
+    .$notNull()
+    .as('lines');
 }
 
 const PRESCRIPTION_COLUMNS = [
@@ -48,7 +54,7 @@ const PRESCRIPTION_COLUMNS = [
   'prescriptions.warnings',
 ] as const;
 
-function buildHeaderQuery({ db, clinic }: ClinicContext) {
+function buildHeaderQuery({ db, clinic }: QueryContext) {
   return db
     .selectFrom('prescriptions')
     .innerJoin('visits', 'visits.id', 'prescriptions.visitId')
@@ -65,7 +71,7 @@ function buildHeaderQuery({ db, clinic }: ClinicContext) {
     .where('prescriptions.clinicId', '=', clinic.id);
 }
 
-function buildRecordQuery(context: ClinicContext) {
+function buildRecordQuery(context: QueryContext) {
   return buildHeaderQuery(context).select(embedLines);
 }
 
@@ -90,18 +96,29 @@ export function selectDispenseQueue(
   context: ClinicContext,
   input: ParsedInput<typeof prescriptionApi.listQueue>,
 ) {
-  const lines = sql`prescription_lines line where prescription_id = prescriptions.id`;
-  const usableQty = sql`(select ${sumUsableStock(context.today)} from batches
-    where item_id = line.item_id and has_stock)`;
-  const query = buildListQuery(context, input.status).select([
-    sql<number>`(select count(*) from ${lines})`.as('lineCount'),
-    sql<boolean>`prescriptions.status = 'pending'
-      and exists (select from ${lines} group by item_id having sum(qty) > ${usableQty})`.as(
-      'short',
-    ),
-  ]);
+  const query = buildListQuery(context, input.status).select(
+    sql<number>`(select count(*) from prescription_lines
+      where prescription_id = prescriptions.id)`.as('lineCount'),
+  );
   return fetchPage(query, input);
 }
+
+/** The pending prescriptions that usable stock cannot fill, once for each short item. */
+export const selectShortPrescriptions = compileClinicQuery(({ db, clinic, today }) => {
+  const usableBatches = sql`batches where item_id = demand.item_id and ${isUsableOn(today)}`;
+  const demands = db
+    .selectFrom('prescriptions')
+    .innerJoin('prescriptionLines', 'prescriptionId', 'prescriptions.id')
+    .select((eb) => ['prescriptionId', 'itemId', eb.fn.sum('qty').as('qty')])
+    .where('prescriptions.clinicId', '=', clinic.id)
+    .where('status', '=', sql.lit('pending'))
+    .groupBy(['prescriptionId', 'itemId']);
+  // One batch covers most demands, which then need no sum.
+  const isShort = sql<boolean>`case
+    when exists (select from ${usableBatches} and qty_on_hand >= qty) then false
+    else qty > (select coalesce(sum(qty_on_hand), 0) from ${usableBatches}) end`;
+  return db.selectFrom(demands.as('demand')).select('prescriptionId as id').where(isShort);
+});
 
 export function selectSentBackPrescriptions(context: ClinicContext, doctorId: string) {
   return buildRecordQuery(context)
@@ -111,20 +128,21 @@ export function selectSentBackPrescriptions(context: ClinicContext, doctorId: st
     .execute();
 }
 
-export function findPrescription(context: ClinicContext, id: string) {
-  return buildRecordQuery(context).where('prescriptions.id', '=', id).executeTakeFirst();
+const selectPrescriptionById = compileClinicQuery((context, id: Placeholder<string>) =>
+  buildRecordQuery(context).where('prescriptions.id', '=', id),
+);
+
+export async function findPrescription(context: ClinicContext, id: string) {
+  return (await selectPrescriptionById(context, id))[0];
 }
 
-export function selectVisitPrescriptions(
-  { db, clinic }: ClinicContext,
-  visitIds: readonly string[],
-) {
-  return db
-    .selectFrom('prescriptions')
-    .select(PRESCRIPTION_COLUMNS)
-    .select(embedLines)
-    .where('prescriptions.clinicId', '=', clinic.id)
-    .where(matchesAnyId('prescriptions.visitId', visitIds))
-    .orderBy('prescriptions.position')
-    .execute();
-}
+export const selectVisitPrescriptions = compileClinicQuery(
+  ({ db, clinic }, visitIds: Placeholder<readonly string[]>) =>
+    db
+      .selectFrom('prescriptions')
+      .select(PRESCRIPTION_COLUMNS)
+      .select(embedLines)
+      .where('prescriptions.clinicId', '=', clinic.id)
+      .where(matchesAnyId('prescriptions.visitId', visitIds))
+      .orderBy('prescriptions.position'),
+);

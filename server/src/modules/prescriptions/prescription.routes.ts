@@ -4,8 +4,8 @@ import { defineRoute } from '../../shared/route';
 import { fillPrescription, undoDispense } from './dispensing.service';
 import { deleteFormula } from './formula.model';
 import { createFormula, listFormulas } from './formula.service';
-import { selectDispenseQueue, selectPrescriptions } from './prescription.model';
-import { getPrescriptionDetail } from './prescription.service';
+import { selectPrescriptions } from './prescription.model';
+import { getPrescriptionDetail, listDispenseQueue } from './prescription.service';
 import { renderPrescription } from './prescriptionSheet.service';
 import {
   cancelWaitingPrescription,
@@ -16,7 +16,7 @@ import {
 
 export const prescriptionRoutes = [
   defineRoute(prescriptionApi.list, selectPrescriptions),
-  defineRoute(prescriptionApi.listQueue, selectDispenseQueue),
+  defineRoute(prescriptionApi.listQueue, listDispenseQueue),
   defineRoute(prescriptionApi.listSentBack, listSentBack),
   defineRoute(prescriptionApi.get, getPrescriptionDetail),
   defineRoute(prescriptionApi.reissue, reissuePrescription),

@@ -1,13 +1,33 @@
 import { getClinicDay } from '@loquat/domain/clinic/clinicDay';
+import type { ParsedInput } from '@loquat/domain/common/endpoint';
 import { mergeDemands, type Allocation } from '@loquat/domain/pharmacy/allocation';
-import type { PrescriptionDetail } from '@loquat/domain/prescriptions/prescription.api';
+import type {
+  prescriptionApi,
+  PrescriptionDetail,
+} from '@loquat/domain/prescriptions/prescription.api';
 import type { Prescription } from '@loquat/domain/prescriptions/prescription.schema';
 import type { ClinicContext } from '../../shared/context';
 import { requireFound } from '../../shared/errors';
 import { planAllocations } from '../pharmacy/allocation.service';
 import { selectDispensedPicks } from '../pharmacy/stockMove.model';
 import { selectVisitTotal } from '../visits/visitTotal.model';
-import { findPrescription } from './prescription.model';
+import {
+  findPrescription,
+  selectDispenseQueue,
+  selectShortPrescriptions,
+} from './prescription.model';
+
+export async function listDispenseQueue(
+  context: ClinicContext,
+  input: ParsedInput<typeof prescriptionApi.listQueue>,
+) {
+  const [shortRows, { items, nextCursor }] = await Promise.all([
+    input.status === 'pending' ? selectShortPrescriptions(context) : [],
+    selectDispenseQueue(context, input),
+  ]);
+  const shortIds = new Set(shortRows.map(({ id }) => id));
+  return { items: items.map((row) => ({ short: shortIds.has(row.id), ...row })), nextCursor };
+}
 
 async function getAllocations(
   context: ClinicContext,

@@ -4,20 +4,25 @@ import type {
   PrescriptionStatus,
 } from '@loquat/domain/prescriptions/prescription.schema';
 import { sql, type Updateable } from 'kysely';
-import { buildBulkInsert } from '../../db/bulkInsert';
-import { executeTogether } from '../../db/queries';
+import { insertRows } from '../../db/bulkInsert';
+import { awaitPipelined } from '../../db/transaction';
 import type { ClinicContext } from '../../shared/context';
 import type { PrescriptionTable } from './prescription.tables';
 
-export async function insertPrescription(
+export async function insertPrescriptions(
   { db, clinic }: ClinicContext,
-  { lines, warnings, cancellation, ...prescription }: Prescription,
+  prescriptions: Prescription[],
 ): Promise<void> {
-  const row = { ...prescription, warnings: JSON.stringify(warnings), clinicId: clinic.id };
-  const lineRows = lines.map((line, position) => ({ ...line, position, clinicId: clinic.id }));
-  await executeTogether(db, [
-    db.insertInto('prescriptions').values(row),
-    buildBulkInsert(db, 'prescriptionLines', lineRows),
+  const rows = prescriptions.map(({ lines, cancellation, ...row }) => ({
+    clinicId: clinic.id,
+    ...row,
+  }));
+  const lineRows = prescriptions.flatMap(({ lines }) =>
+    lines.map((line, position) => ({ position, clinicId: clinic.id, ...line })),
+  );
+  await awaitPipelined([
+    insertRows(db, 'prescriptions', rows),
+    insertRows(db, 'prescriptionLines', lineRows),
   ]);
 }
 

@@ -1,4 +1,5 @@
 import { sql, type Insertable, type UpdateObject } from 'kysely';
+import { compileClinicQuery, type QueryContext } from '../../db/compileOnce';
 import type { Tables } from '../../db/tables';
 import type { ClinicContext } from '../../shared/context';
 import { embedPatientSummary } from '../patients/patient.model';
@@ -6,7 +7,7 @@ import type { TicketTable } from './queue.tables';
 
 export const LAST_POSITION = sql<number>`default`;
 
-function buildTicketQuery({ db, clinic }: ClinicContext) {
+function buildTicketQuery({ db, clinic }: QueryContext) {
   return db
     .selectFrom('tickets')
     .leftJoin('visits', 'visits.ticketId', 'tickets.id')
@@ -31,14 +32,13 @@ function buildTicketQuery({ db, clinic }: ClinicContext) {
     .where('tickets.clinicId', '=', clinic.id);
 }
 
-export function selectBoardTickets(context: ClinicContext) {
-  return buildTicketQuery(context)
+export const selectBoardTickets = compileClinicQuery((context) =>
+  buildTicketQuery(context)
     .where((eb) =>
       eb('tickets.date', '=', context.today).or('tickets.status', '=', sql.lit('in_consult')),
     )
-    .orderBy('tickets.position')
-    .execute();
-}
+    .orderBy('tickets.position'),
+);
 
 export function findTicket(context: ClinicContext, id: string) {
   return buildTicketQuery(context).where('tickets.id', '=', id).executeTakeFirst();

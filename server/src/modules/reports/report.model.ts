@@ -4,20 +4,24 @@ import type { Report } from '@loquat/domain/reports/report.api';
 import { sql } from 'kysely';
 import type { ClinicContext } from '../../shared/context';
 import { requireFound } from '../../shared/errors';
+import { buildItemSalesQuery } from '../prescriptions/itemSales.model';
 
-type PeriodTotals = { [Name in keyof Report['kpis']]: Report['kpis'][Name]['value'] } & {
+interface PeriodTotals {
+  visits: number;
+  revenue: string;
+  averageSpend: string;
   series: Report['series']['current'];
-};
+}
 
 /** Defines `closed_visits`, `dispensed`, `charges` and `activity` for the fragments below. */
 function buildPeriodTables({ clinic }: ClinicContext, period: Period) {
   const { start, end } = toInstantRange(period, clinic.timeZone);
   return sql`
     with closed_visits as (
-      select id, patient_id, doctor_id, closed_at from visits
+      select id, doctor_id, closed_at from visits
       where clinic_id = ${clinic.id} and closed_at >= ${start} and closed_at < ${end}
     ), dispensed as (
-      select id, visit_id, total, dispensed_at from prescriptions
+      select visit_id, total, dispensed_at from prescriptions
       where clinic_id = ${clinic.id} and dispensed_at >= ${start} and dispensed_at < ${end}
     ), charges as (
       select doctor_id, closed_at, service_id, qty, amount
@@ -47,22 +51,12 @@ const DAILY_SERIES = sql`
   ) entry`;
 
 const PERIOD_TOTALS = sql`
-  select visits, revenue, new_patients, repeat_rate, (${DAILY_SERIES}) as series,
+  select visits, revenue, (${DAILY_SERIES}) as series,
     coalesce(round(revenue / nullif(visits, 0), 2), 0.00) as average_spend
   from (
     select coalesce(sum(visits), 0) as visits, coalesce(sum(revenue), 0.00) as revenue
     from activity
-  ) totals, (
-    select
-      count(*) filter (where first_closed_at = (
-        select min(closed_at) from visits where visits.patient_id = seen.patient_id
-      )) as new_patients,
-      coalesce(avg((visit_count > 1)::int), 0)::float8 as repeat_rate
-    from (
-      select patient_id, count(*) as visit_count, min(closed_at) as first_closed_at
-      from closed_visits group by patient_id
-    ) seen
-  ) patient_totals`;
+  ) totals`;
 
 const DOCTOR_TABLE = sql`
   select coalesce(json_agg(entry order by revenue::numeric desc, name), '[]') from (
@@ -70,22 +64,18 @@ const DOCTOR_TABLE = sql`
     from activity join staff on id = doctor_id group by id
   ) entry`;
 
-// "offset 0" keeps the lookup by prescription, so that the cost depends on the period alone.
-const ITEM_TABLE = sql`
-  select coalesce(json_agg(entry order by revenue::numeric desc, name), '[]') from (
-    select id, trim(name || ' ' || strength) as name, kind, unit, qty::text, revenue::text
-    from (
-      select item_id, sum(qty) as qty, sum(amount) as revenue
-      from dispensed, lateral (
-        select item_id, qty, amount from prescription_lines
-        where prescription_id = dispensed.id offset 0
-      ) line
-      group by 1
-    ) totals join items on id = item_id
-    union all
-    select id, title, 'service', '', sum(qty)::text, sum(amount)::text
-    from charges join storefront_services on id = service_id group by id
-  ) entry`;
+function buildItemTable(context: ClinicContext, period: Period) {
+  const sales = buildItemSalesQuery(context, toInstantRange(period, context.clinic.timeZone));
+  return sql`
+    select coalesce(json_agg(entry order by revenue::numeric desc, name), '[]') from (
+      select id, trim(name || ' ' || strength) as name, kind, unit, qty::text, revenue::text
+      from (${sales}) sales join items on id = item_id
+      where clinic_id = ${context.clinic.id}
+      union all
+      select id, title, 'service', '', sum(qty)::text, sum(amount)::text
+      from charges join storefront_services on id = service_id group by id
+    ) entry`;
+}
 
 export async function selectTotals(context: ClinicContext, period: Period) {
   const query = sql<PeriodTotals>`${buildPeriodTables(context, period)} ${PERIOD_TOTALS}`;
@@ -95,7 +85,22 @@ export async function selectTotals(context: ClinicContext, period: Period) {
 /** One statement reads one snapshot, so the tables add up to the totals during a working day. */
 export async function selectTotalsWithTables(context: ClinicContext, period: Period) {
   const query = sql<PeriodTotals & Report['tables']>`${buildPeriodTables(context, period)}
-    select *, (${DOCTOR_TABLE}) as doctors, (${ITEM_TABLE}) as items
+    select *, (${DOCTOR_TABLE}) as doctors, (${buildItemTable(context, period)}) as items
     from (${PERIOD_TOTALS}) period_totals`;
   return requireFound((await query.execute(context.db)).rows[0]);
+}
+
+export async function selectPatientTotals({ db, clinic }: ClinicContext, period: Period) {
+  const { start, end } = toInstantRange(period, clinic.timeZone);
+  const { rows } = await sql<{ newPatients: number; repeatRate: number }>`
+    select count(*) filter (where earlier.closed_at is null) as new_patients,
+      coalesce(avg((visit_count > 1)::int), 0)::float8 as repeat_rate
+    from (
+      select patient_id, count(*) as visit_count from visits
+      where clinic_id = ${clinic.id} and closed_at >= ${start} and closed_at < ${end}
+      group by patient_id
+    ) seen left join lateral (
+      select closed_at from visits where patient_id = seen.patient_id and closed_at < ${start} limit 1
+    ) earlier on true`.execute(db);
+  return requireFound(rows[0]);
 }

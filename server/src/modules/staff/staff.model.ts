@@ -3,14 +3,14 @@ import type { ClinicContext, DatabaseContext, UserContext } from '../../shared/c
 import type { StaffTable } from './staff.tables';
 
 export const STAFF_COLUMNS = [
-  'staff.id',
-  'staff.clinicId',
-  'staff.userId',
-  'staff.name',
-  'staff.phone',
-  'staff.role',
-  'staff.extraRoles',
-  'staff.active',
+  'id',
+  'clinicId',
+  'userId',
+  'name',
+  'phone',
+  'role',
+  'extraRoles',
+  'active',
 ] as const;
 
 export function buildStaffQuery({ db, clinic }: ClinicContext) {
@@ -61,7 +61,10 @@ export function selectInvites({ db }: DatabaseContext, phone: string) {
   return db
     .selectFrom('staff')
     .innerJoin('clinics', 'clinics.id', 'staff.clinicId')
-    .select([...STAFF_COLUMNS, 'clinics.name as clinicName'])
+    .select([
+      ...STAFF_COLUMNS.map((column) => `staff.${column}` as const),
+      'clinics.name as clinicName',
+    ])
     .where('staff.phone', '=', phone)
     .where('staff.userId', 'is', null)
     .where('staff.active', '=', true)

@@ -94,7 +94,7 @@ export async function renderBookingPage(context: ClinicContext, state: BookingPa
       label: formatDay(value, language, 'weekday'),
       selected: value === day,
     })),
-    slots: slots.map((slot) => ({ ...slot, selected: slot.start === form.start })),
+    slots: slots.map((slot) => ({ selected: slot.start === form.start, ...slot })),
   });
 }
 

@@ -10,7 +10,7 @@ import { findStaff } from '../staff/staff.model';
 import { selectAddenda } from './addendum.model';
 import { selectDraftState } from './draft.model';
 import { keepAsAddendum } from './draft.service';
-import { deleteVisitRow, lockVisit, updateVisitRow } from './visit.model';
+import { closeVisit, deleteVisitRow, lockVisit } from './visit.model';
 
 /** Never discards content: a visit with any is closed if its doctor has left, and else refused. */
 export async function abandonVisit(
@@ -33,7 +33,6 @@ export async function abandonVisit(
   const doctor = requireFound(await findStaff(context, doctorId));
   if (isActiveDoctor(doctor)) throw new DomainError('VISIT_NOT_EMPTY');
   await keepAsAddendum(context, id, describeDisplacedContent(draft, EMPTY_DRAFT, language));
-  await updateVisitRow(context, id, { status: 'closed', closedAt: context.now });
-  await updateTicketRow(context, ticketId, { status: 'done' });
+  await closeVisit(context, { id });
   return null;
 }

@@ -1,17 +1,18 @@
 import type { Addendum } from '@loquat/domain/visits/visit.api';
+import { compileClinicQuery, type Placeholder } from '../../db/compileOnce';
 import { matchesAnyId } from '../../db/queries';
-import type { ClinicContext, StaffContext } from '../../shared/context';
+import type { StaffContext } from '../../shared/context';
 
-export function selectAddenda({ db, clinic }: ClinicContext, visitIds: readonly string[]) {
-  return db
-    .selectFrom('visitAddenda as addendum')
-    .innerJoin('staff', 'staff.id', 'addendum.staffId')
-    .select(['addendum.id', 'visitId', 'text', 'source', 'createdAt', 'staff.name as authorName'])
-    .where('addendum.clinicId', '=', clinic.id)
-    .where(matchesAnyId('visitId', visitIds))
-    .orderBy('createdAt')
-    .execute();
-}
+export const selectAddenda = compileClinicQuery(
+  ({ db, clinic }, visitIds: Placeholder<readonly string[]>) =>
+    db
+      .selectFrom('visitAddenda as addendum')
+      .innerJoin('staff', 'staff.id', 'addendum.staffId')
+      .select(['addendum.id', 'visitId', 'text', 'source', 'createdAt', 'staff.name as authorName'])
+      .where('addendum.clinicId', '=', clinic.id)
+      .where(matchesAnyId('visitId', visitIds))
+      .orderBy('createdAt'),
+);
 
 export async function insertAddendum(
   { db, clinic, staff, now }: StaffContext,

@@ -1,17 +1,18 @@
 import type { Charge } from '@loquat/domain/visits/visit.api';
-import { buildBulkInsert } from '../../db/bulkInsert';
+import { insertRows } from '../../db/bulkInsert';
+import { compileClinicQuery, type Placeholder } from '../../db/compileOnce';
 import { matchesAnyId } from '../../db/queries';
 import type { ClinicContext } from '../../shared/context';
 
-export function selectCharges({ db, clinic }: ClinicContext, visitIds: readonly string[]) {
-  return db
-    .selectFrom('visitCharges')
-    .select(['visitId', 'serviceId', 'title', 'price', 'qty', 'amount'])
-    .where('clinicId', '=', clinic.id)
-    .where(matchesAnyId('visitId', visitIds))
-    .orderBy('position')
-    .execute();
-}
+export const selectCharges = compileClinicQuery(
+  ({ db, clinic }, visitIds: Placeholder<readonly string[]>) =>
+    db
+      .selectFrom('visitCharges')
+      .select(['visitId', 'serviceId', 'title', 'price', 'qty', 'amount'])
+      .where('clinicId', '=', clinic.id)
+      .where(matchesAnyId('visitId', visitIds))
+      .orderBy('position'),
+);
 
 export async function insertCharges(
   { db, clinic }: ClinicContext,
@@ -24,5 +25,5 @@ export async function insertCharges(
     visitId,
     clinicId: clinic.id,
   }));
-  await buildBulkInsert(db, 'visitCharges', rows).execute();
+  await insertRows(db, 'visitCharges', rows);
 }

@@ -3,6 +3,7 @@ import { EMPTY_DRAFT, type DraftVersion } from '@loquat/domain/visits/draft';
 import { copyDraftParts, describeDisplacedContent } from '@loquat/domain/visits/draftMerge';
 import { toRecordTexts } from '@loquat/domain/visits/record';
 import type { visitApi } from '@loquat/domain/visits/visit.api';
+import { awaitPipelined } from '../../db/transaction';
 import type { StaffContext } from '../../shared/context';
 import { insertAddendum } from './addendum.model';
 import { selectDraftState, upsertDraftState } from './draft.model';
@@ -26,7 +27,7 @@ function recordSequence({ editors }: DraftState, version?: DraftVersion): DraftS
 }
 
 export async function keepAsAddendum(context: StaffContext, visitId: string, text: string) {
-  if (text) await insertAddendum(context, { visitId, text, source: 'draft' });
+  return text ? insertAddendum(context, { visitId, text, source: 'draft' }) : undefined;
 }
 
 /** Where two editors changed one part, the later edit wins and the other one is displaced. */
@@ -63,8 +64,10 @@ export async function saveDraft(
   input: DraftInput,
 ): Promise<EndpointOutput<typeof visitApi.saveDraft>> {
   const { id, version, language } = input;
-  const { status } = await lockOwnVisit(context, id);
-  const state = await selectDraftState(context, id);
+  const [{ status }, state] = await awaitPipelined([
+    lockOwnVisit(context, id),
+    selectDraftState(context, id),
+  ]);
   const current = { draft: state.draft, draftRevision: state.draftRevision };
 
   const editor = state.editors.find(({ editorId }) => editorId === version.editorId);
@@ -92,15 +95,18 @@ export async function saveDraft(
 export async function closeDraft(
   context: StaffContext,
   input: ParsedInput<typeof visitApi.finish>,
+  state: DraftState,
 ) {
   const { id, draftVersion, language } = input;
-  const state = await selectDraftState(context, id);
-  if (!state.draft && !draftVersion) return;
+  if (!state.draft && !draftVersion) return undefined;
 
   const unseenParts = listUnseenChanges(state, draftVersion).map(({ part }) => part);
   const unseen = copyDraftParts(EMPTY_DRAFT, state.draft ?? EMPTY_DRAFT, unseenParts);
   const kept = { ...input, texts: toRecordTexts(input) };
-  await keepAsAddendum(context, id, describeDisplacedContent(unseen, kept, language));
   const editors = recordSequence(state, draftVersion);
-  await upsertDraftState(context, id, { ...state, draft: null, editors });
+  const [addendum] = await awaitPipelined([
+    keepAsAddendum(context, id, describeDisplacedContent(unseen, kept, language)),
+    upsertDraftState(context, id, { ...state, draft: null, editors }),
+  ]);
+  return addendum;
 }

@@ -1,16 +1,17 @@
 import { calculateAmount } from '@loquat/domain/common/decimal';
 import type { ParsedInput } from '@loquat/domain/common/endpoint';
 import type { Charge, Visit, visitApi } from '@loquat/domain/visits/visit.api';
+import { awaitPipelined } from '../../db/transaction';
 import type { StaffContext } from '../../shared/context';
 import { DomainError, requireFound } from '../../shared/errors';
 import { completeFollowUpsAtVisit } from '../follow-ups/followUp.service';
 import { createPrescriptions } from '../prescriptions/prescribing.service';
-import { updateTicketRow } from '../queue/ticket.model';
 import { selectServices } from '../storefront/storefrontService.model';
 import { selectAddenda } from './addendum.model';
 import { insertCharges } from './charge.model';
+import { selectDraftState } from './draft.model';
 import { closeDraft } from './draft.service';
-import { updateVisitRow } from './visit.model';
+import { closeVisit } from './visit.model';
 import { lockOwnVisit } from './visit.service';
 
 type FinishInput = ParsedInput<typeof visitApi.finish>;
@@ -28,7 +29,11 @@ async function createCharges(context: StaffContext, input: FinishInput): Promise
 
 export async function finishVisit(context: StaffContext, input: FinishInput): Promise<Visit> {
   const { id, complaint, diagnosis, notes, fields, vitals, confirmedWarnings } = input;
-  const visit = await lockOwnVisit(context, id);
+  const [visit, draftState, earlierAddenda] = await awaitPipelined([
+    lockOwnVisit(context, id),
+    selectDraftState(context, id),
+    selectAddenda(context, [id]),
+  ]);
   if (visit.status === 'closed') throw new DomainError('VISIT_CLOSED');
   const { shownAllergies = visit.patient.allergies } = input;
   if (shownAllergies !== visit.patient.allergies) throw new DomainError('ALLERGIES_CHANGED');
@@ -37,20 +42,16 @@ export async function finishVisit(context: StaffContext, input: FinishInput): Pr
     ...prescription,
     fieldPrefix: `prescriptions.${index}.`,
   }));
-  const prescriptions = await createPrescriptions(context, { visit, inputs, confirmedWarnings });
-  const charges = await createCharges(context, input);
-  await closeDraft(context, input);
   await completeFollowUpsAtVisit(context, visit.patientId, input.completedFollowUpIds);
 
+  const [prescriptions, charges, addendum] = await awaitPipelined([
+    createPrescriptions(context, { visit, inputs, confirmedWarnings }),
+    createCharges(context, input),
+    closeDraft(context, input, draftState),
+    closeVisit(context, input),
+  ]);
+  const addenda = addendum ? [...earlierAddenda, addendum] : earlierAddenda;
+  const record = { complaint, diagnosis, notes, fields, vitals };
   const closedAt = context.now.toISOString();
-  const changes = { complaint, diagnosis, notes, closedAt, status: 'closed' } as const;
-  await updateVisitRow(context, id, {
-    ...changes,
-    fields: JSON.stringify(fields),
-    vitals: JSON.stringify(vitals),
-  });
-  await updateTicketRow(context, visit.ticketId, { status: 'done' });
-
-  const addenda = await selectAddenda(context, [id]);
-  return { ...visit, ...changes, fields, vitals, prescriptions, charges, addenda };
+  return { prescriptions, charges, addenda, ...visit, ...record, status: 'closed', closedAt };
 }

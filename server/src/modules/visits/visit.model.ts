@@ -1,13 +1,14 @@
 import type { ParsedInput } from '@loquat/domain/common/endpoint';
-import type { visitApi } from '@loquat/domain/visits/visit.api';
-import type { Insertable, Updateable } from 'kysely';
-import { fetchPage } from '../../db/queries';
+import type { Visit, visitApi } from '@loquat/domain/visits/visit.api';
+import type { Insertable } from 'kysely';
+import { compileClinicQuery, type Placeholder, type QueryContext } from '../../db/compileOnce';
+import { fetchPage } from '../../db/paging';
 import type { ClinicContext } from '../../shared/context';
 import { embedPatientSummary } from '../patients/patient.model';
 import type { VisitTable } from './visit.tables';
 
 /** Selects no part of the medical record, so every role may read the result. */
-export function buildVisitHeaderQuery({ db, clinic }: ClinicContext) {
+export function buildVisitHeaderQuery({ db, clinic }: QueryContext) {
   return db
     .selectFrom('visits')
     .innerJoin('tickets', 'tickets.id', 'visits.ticketId')
@@ -31,7 +32,7 @@ export function buildVisitHeaderQuery({ db, clinic }: ClinicContext) {
     .orderBy('visits.id');
 }
 
-function buildVisitQuery(context: ClinicContext) {
+function buildVisitQuery(context: QueryContext) {
   return buildVisitHeaderQuery(context).select([
     'complaint',
     'diagnosis',
@@ -47,15 +48,20 @@ export function selectVisits(context: ClinicContext, input: ParsedInput<typeof v
   return fetchPage(query, input);
 }
 
-export function findVisit(context: ClinicContext, id: string) {
-  return buildVisitQuery(context).where('visits.id', '=', id).executeTakeFirst();
+const selectVisitById = compileClinicQuery((context, id: Placeholder<string>) =>
+  buildVisitQuery(context).where('visits.id', '=', id),
+);
+
+export async function findVisit(context: ClinicContext, id: string) {
+  return (await selectVisitById(context, id))[0];
 }
 
-export function lockVisit(context: ClinicContext, id: string) {
-  return buildVisitQuery(context)
-    .where('visits.id', '=', id)
-    .forNoKeyUpdate('visits')
-    .executeTakeFirst();
+const lockVisitById = compileClinicQuery((context, id: Placeholder<string>) =>
+  buildVisitQuery(context).where('visits.id', '=', id).forNoKeyUpdate('visits'),
+);
+
+export async function lockVisit(context: ClinicContext, id: string) {
+  return (await lockVisitById(context, id))[0];
 }
 
 /** Counts the patient's visits up to and including this one. */
@@ -84,17 +90,56 @@ export function insertVisit(
     .executeTakeFirstOrThrow();
 }
 
-export async function updateVisitRow(
-  { db, clinic }: ClinicContext,
-  id: string,
-  changes: Updateable<VisitTable>,
+const closeVisitRow = compileClinicQuery<
+  [
+    id: string,
+    closedAt: string,
+    complaint: string,
+    diagnosis: string,
+    notes: string,
+    fieldsJson: string,
+    vitalsJson: string,
+  ],
+  unknown
+>(({ db, clinic }, id, closedAt, complaint, diagnosis, notes, fields, vitals) =>
+  db
+    .with('closed', (query) =>
+      query
+        .updateTable('visits')
+        .set({ status: 'closed', closedAt, complaint, diagnosis, notes, fields, vitals })
+        .where('clinicId', '=', clinic.id)
+        .where('id', '=', id)
+        .returning('ticketId'),
+    )
+    .updateTable('tickets')
+    .set({ status: 'done' })
+    .where('id', '=', (eb) => eb.selectFrom('closed').select('ticketId')),
+);
+
+/** Stores the final record, closes the visit and marks its ticket done. */
+export async function closeVisit(
+  context: ClinicContext,
+  {
+    id,
+    complaint = '',
+    diagnosis = '',
+    notes = '',
+    fields = {},
+    vitals = {},
+  }: { id: string } & Partial<
+    Pick<Visit, 'complaint' | 'diagnosis' | 'notes' | 'fields' | 'vitals'>
+  >,
 ): Promise<void> {
-  await db
-    .updateTable('visits')
-    .set(changes)
-    .where('clinicId', '=', clinic.id)
-    .where('id', '=', id)
-    .execute();
+  await closeVisitRow(
+    context,
+    id,
+    context.now.toISOString(),
+    complaint,
+    diagnosis,
+    notes,
+    JSON.stringify(fields),
+    JSON.stringify(vitals),
+  );
 }
 
 export async function deleteVisitRow({ db, clinic }: ClinicContext, id: string): Promise<void> {

@@ -1,7 +1,7 @@
 import type { ParsedInput } from '@loquat/domain/common/endpoint';
 import type { visitApi } from '@loquat/domain/visits/visit.api';
 import { sql } from 'kysely';
-import { fetchPage } from '../../db/queries';
+import { fetchPage } from '../../db/paging';
 import type { ClinicContext } from '../../shared/context';
 import { buildVisitHeaderQuery } from './visit.model';
 

@@ -155,3 +155,28 @@ test('the forecast sees waste beyond the warning window', async ({ clinic, item 
     { unusedQty: '80', costAtRisk: '40.00' },
   ]);
 });
+
+test('the forecast counts use in the clinic, and not an undone dispense', async ({
+  clinic,
+  item,
+}) => {
+  await receiveBatch(clinic, item, { qty: 214, expiry: clinic.getDay(119) });
+  await clinic.pharmacist.call(stockApi.useItem, { itemId: item.id, qty: 14 });
+  const { id } = await createDispensedPrescription(clinic, [buildLine(item, 50)]);
+  await clinic.pharmacist.call(prescriptionApi.undoDispense, { id, reason: 'Wrong patient' });
+  expect(await clinic.pharmacist.list(stockApi.getExpiry)).toMatchObject([{ unusedQty: '80' }]);
+});
+
+test.for([
+  [[5, 5], 1],
+  [[5, 6], 0],
+  [[11], 0],
+  [[], 1],
+])(
+  'batches of %j at reorder level 10 raise %i low-stock alerts',
+  async ([quantities, count], { clinic, item }) => {
+    for (const qty of quantities) await receiveBatch(clinic, item, { qty });
+    await receiveBatch(clinic, item, { qty: 500, batchNo: 'OLD', expiry: clinic.getDay(-1) });
+    expect((await clinic.desk.call(dashboardApi.getAlerts)).lowStock.count).toBe(count);
+  },
+);

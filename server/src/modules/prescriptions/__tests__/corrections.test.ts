@@ -78,3 +78,14 @@ test('the waiting list marks the prescriptions that are short', async ({ clinic,
     { short: true },
   ]);
 });
+
+test('the waiting list adds up usable batches only', async ({ clinic, item }) => {
+  await receiveBatch(clinic, item, { qty: 5, batchNo: 'B2' });
+  await receiveBatch(clinic, item, { qty: 500, batchNo: 'OLD', expiry: clinic.getDay(-1) });
+  await createPrescription(clinic, [buildLine(item, 15)]);
+  await createPrescription(clinic, [buildLine(item, 16)]);
+  expect(await clinic.pharmacist.list(prescriptionApi.listQueue)).toMatchObject([
+    { short: false },
+    { short: true },
+  ]);
+});
