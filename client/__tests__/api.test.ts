@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { authApi } from '@loquat/domain/auth/auth.api';
 import { patientApi } from '@loquat/domain/patients/patient.api';
 import { ticketApi } from '@loquat/domain/queue/ticket.api';
@@ -5,7 +6,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
 import { callApi } from '@/shared/api/callApi';
 import { queryClient } from '@/shared/api/queryClient';
-import { MAX_CACHE_BYTES, serializeWithinLimit } from '@/shared/offline/queryPersistence';
+import {
+  createPersistOptions,
+  MAX_CACHE_BYTES,
+  serializeWithinLimit,
+} from '@/shared/offline/queryPersistence';
 import { createFixture, signInAs } from './support/standIn';
 
 let clinic;
@@ -55,4 +60,27 @@ test('the offline cache keeps the newest queries that fit its byte limit', () =>
     '/8',
     '/7',
   ]);
+});
+
+test.each([
+  ['unchanged data is not stored again', { isChanged: false, timestamp: 5000, storedTimestamp: 0 }],
+  ['changed data is stored', { isChanged: true, timestamp: 5000, storedTimestamp: 5000 }],
+  [
+    "unchanged data's age is renewed each minute",
+    { isChanged: false, timestamp: 60_000, storedTimestamp: 60_000 },
+  ],
+])('%s', async (buster, { isChanged, timestamp, storedTimestamp }) => {
+  const { persister } = createPersistOptions(clinic.desk.id);
+  const persistAndWait = (data, timestamp) => {
+    persister.persistClient({
+      buster,
+      timestamp,
+      clientState: { queries: [{ queryKey: ['/'], state: { data } }] },
+    });
+    return sleep(2100);
+  };
+  const data = { count: 1 };
+  await persistAndWait(data, 0);
+  await persistAndWait(isChanged ? { count: 2 } : data, timestamp);
+  expect((await persister.restoreClient()).timestamp).toBe(storedTimestamp);
 });

@@ -7,7 +7,7 @@ import { createFixture, signInAs } from './support/standIn';
 /** Text that each screen shows once it has rendered the demo clinic's data. */
 const EXPECTED_TEXTS = {
   dashboard: 'Start consultation',
-  queue: 'Tang Bo',
+  queue: 'Liu Yang',
   consultation: 'Repeat',
   reissue: 'Ambroxol 30 mg',
   appointments: 'Zhao Min',

@@ -63,7 +63,7 @@ test('a consultation started by mistake is cancelled', async ({ openApp, clinic 
   await app.tap('More actions');
   await app.choose('menuitem', 'Cancel consultation');
   await app.tap('Cancel consultation');
-  await expect(app.getByName('group', 'Waiting')).toContainText('Wang Fang');
+  await expect(app.getByName('group', 'Wang Fang')).toContainText('waited');
 });
 
 test('an allergy recorded in the consultation raises its warning', async ({ openApp, clinic }) => {

@@ -1,5 +1,6 @@
 import { displayApi } from '@loquat/domain/queue/display.api';
 import { ticketApi } from '@loquat/domain/queue/ticket.api';
+import { range } from 'es-toolkit';
 import { createPatient, createTicket } from '../support/factories';
 import { expect, test } from './fixtures';
 
@@ -9,6 +10,30 @@ test('a ticket moves to another doctor', async ({ openApp, clinic }) => {
   const app = await openApp(clinic.desk, '/queue');
   await app.tap('Actions for Wang Fang');
   await app.choose('menuitem', 'Move to Dr Sun Li');
+  await expect(app.getByName('region', 'Dr Sun Li')).toContainText('Wang Fang');
+});
+
+test('a long lane renders its last rows only when scrolled to', async ({ openApp, clinic }) => {
+  for (const number of range(1, 81)) {
+    await createTicket(clinic, {
+      patient: await createPatient(clinic, { name: `Patient ${number}` }),
+    });
+  }
+  const app = await openApp(clinic.desk, '/queue');
+  const lastRow = app.getByName('group', 'Patient 80');
+  await app.getByName('group', 'Patient 11').hover();
+  await expect(lastRow).not.toBeAttached();
+  await expect(async () => {
+    await app.page.mouse.wheel(0, 2000);
+    await expect(lastRow).toBeInViewport({ timeout: 300 });
+  }).toPass({ intervals: [50] });
+  await expect(app.getButton('Call next')).toBeInViewport();
+});
+
+test("a phone reaches each doctor's lane by a tab", async ({ openApp, clinic }) => {
+  await createTicket(clinic, { doctor: await clinic.addStaff('doctor', 'Sun Li') });
+  const app = await openApp(clinic.desk, '/queue', { viewport: { width: 390, height: 800 } });
+  await app.choose('tab', 'Sun Li (1)');
   await expect(app.getByName('region', 'Dr Sun Li')).toContainText('Wang Fang');
 });
 

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { ColorName } from '@/constants/colors';
 import { FONT } from '@/constants/scales';
@@ -9,7 +10,13 @@ interface AppTextProps extends TextProps {
   align?: 'center' | 'right';
 }
 
-export function AppText({ variant = 'body', color, align, style, ...props }: AppTextProps) {
+export const AppText = memo(function AppText({
+  variant = 'body',
+  color,
+  align,
+  style,
+  ...props
+}: AppTextProps) {
   const colorStyles = useColorStyles();
   const defaultColor = variant === 'caption' || variant === 'label' ? 'secondary' : 'text';
   return (
@@ -23,7 +30,7 @@ export function AppText({ variant = 'body', color, align, style, ...props }: App
       ]}
     />
   );
-}
+});
 
 const useColorStyles = createStyles((colors) =>
   Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),

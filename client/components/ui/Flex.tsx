@@ -1,4 +1,4 @@
-import { View, type FlexAlignType, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type FlexAlignType, type ViewProps, type ViewStyle } from 'react-native';
 import { SPACE, type SpaceName } from '@/constants/scales';
 
 export interface FlexProps extends ViewProps {
@@ -10,23 +10,33 @@ export interface FlexProps extends ViewProps {
   justify?: ViewStyle['justifyContent'];
 }
 
-export function Column({ gap = 'none', flex, basis, align, justify, style, ...props }: FlexProps) {
-  const sizing = basis ? { flexBasis: basis, flexGrow: flex ?? 1, flexShrink: 1 } : { flex };
-  return (
-    <View
-      {...props}
-      style={[{ ...sizing, gap: SPACE[gap], alignItems: align, justifyContent: justify }, style]}
-    />
-  );
+type RowProps = FlexProps & { wrap?: boolean };
+
+/** On the web a registered style is a set of classes, and an inline one is compiled per render. */
+const layoutStyles: Record<string, ViewStyle> = {};
+
+function renderFlexBox(
+  flexDirection: 'row' | 'column',
+  { gap = 'none', flex, basis, align, justify, wrap, style, ...props }: RowProps,
+) {
+  const key = [flexDirection, gap, flex, basis, align, justify, wrap].join();
+  layoutStyles[key] ??= StyleSheet.create({
+    layout: {
+      flexDirection,
+      flexWrap: wrap ? 'wrap' : undefined,
+      gap: SPACE[gap],
+      alignItems: align,
+      justifyContent: justify,
+      ...(basis ? { flexBasis: basis, flexGrow: flex ?? 1, flexShrink: 1 } : { flex }),
+    },
+  }).layout;
+  return <View {...props} style={[layoutStyles[key], style]} />;
 }
 
-export function Row({ wrap, style, ...props }: FlexProps & { wrap?: boolean }) {
-  return (
-    <Column
-      gap="sm"
-      align="center"
-      {...props}
-      style={[{ flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap' }, style]}
-    />
-  );
+export function Column(props: FlexProps) {
+  return renderFlexBox('column', props);
+}
+
+export function Row(props: RowProps) {
+  return renderFlexBox('row', { gap: 'sm', align: 'center', ...props });
 }

@@ -1,4 +1,5 @@
 import Feather from '@expo/vector-icons/Feather';
+import { memo } from 'react';
 import type { ColorName } from '@/constants/colors';
 import { useColors } from '@/shared/theme';
 
@@ -10,6 +11,6 @@ interface IconProps {
   size?: number;
 }
 
-export function Icon({ name, color = 'secondary', size = 18 }: IconProps) {
+export const Icon = memo(function Icon({ name, color = 'secondary', size = 18 }: IconProps) {
   return <Feather name={name} size={size} color={useColors()[color]} aria-hidden />;
-}
+});

@@ -30,6 +30,13 @@ export type Translate<Key extends string> = (
   values?: Record<string, string | number>,
 ) => string;
 
+function createTranslator(language: Language, namespace: string): Translate<string> {
+  const translate = i18n.getFixedT(language, namespace) as Translate<string>;
+  // Most strings take no values, and i18next's lookup is a noticeable part of a list's render.
+  const plainTexts: Record<string, string> = {};
+  return (key, values) => (values ? translate(key, values) : (plainTexts[key] ??= translate(key)));
+}
+
 /** Registers a feature's strings, and returns the hook that translates them. */
 export function defineStrings<Key extends string>(
   namespace: string,
@@ -40,9 +47,9 @@ export function defineStrings<Key extends string>(
     i18n.addResource('zh', namespace, key, zh);
   }
   const translators = {
-    en: i18n.getFixedT('en', namespace),
-    zh: i18n.getFixedT('zh', namespace),
-  } as Record<Language, Translate<Key>>;
+    en: createTranslator('en', namespace),
+    zh: createTranslator('zh', namespace),
+  };
   return function useStrings() {
     return translators[useLanguage()];
   };

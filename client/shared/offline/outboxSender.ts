@@ -1,5 +1,6 @@
 import { patientApi } from '@loquat/domain/patients/patient.api';
 import { visitApi, type VisitDetail } from '@loquat/domain/visits/visit.api';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { callApi } from '../api/callApi';
 import { getQueryKey, queryClient } from '../api/queryClient';
 import { toRequestFailure } from '../api/RequestFailure';
@@ -28,8 +29,13 @@ async function sendEntry(entry: OutboxEntry): Promise<void> {
   const { id } = entry.input;
   const { userId } = useOutboxStore.getState();
   const ageMs = Math.max(0, Date.now() - entry.queuedAt);
-  const { outcome, ...saved } = await callApi(visitApi.saveDraft, { ...entry.input, ageMs });
+  const { outcome, draft, draftRevision } = await callApi(visitApi.saveDraft, {
+    ...entry.input,
+    ageMs,
+  });
   if (userId !== useOutboxStore.getState().userId) return;
+  // Equal parts keep their identity, so that a save re-renders no line while the doctor types.
+  const saved = { draftRevision, draft: replaceEqualDeep(entry.input.draft, draft) };
   useOutboxStore.setState(({ savedDrafts }) => ({ savedDrafts: { ...savedDrafts, [id]: saved } }));
   const queryKey = getQueryKey(visitApi.get, { id });
   queryClient.setQueryData<VisitDetail>(queryKey, (visit) => visit && { ...visit, ...saved });

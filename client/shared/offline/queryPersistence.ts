@@ -11,6 +11,9 @@ import { SESSION_KEY_PREFIX, useSessionStore } from '../session/sessionStore';
 /** Android cannot read an AsyncStorage value over 2 MB, and allows 6 MB in all. */
 export const MAX_CACHE_BYTES = 1_500_000;
 const QUERY_METADATA_BYTES = 1500;
+const WRITE_DELAY_MS = 1000;
+/** Unchanged data is written only to renew its age, which the offline banner shows in minutes. */
+const UNCHANGED_WRITE_INTERVAL_MS = 60_000;
 
 const byteCounts = new WeakMap<object, number>();
 
@@ -50,16 +53,46 @@ export function serializeWithinLimit(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
 
-const persister = createAsyncStoragePersister({
+const storagePersister = createAsyncStoragePersister({
   key: `${SESSION_KEY_PREFIX}queries`,
   serialize: serializeWithinLimit,
   storage: {
     getItem: (key) => AsyncStorage.getItem(key),
     removeItem: (key) => AsyncStorage.removeItem(key),
-    // A throttled write can fall after sign-out.
+    // A delayed write can fall after sign-out.
     setItem: (key, value) => useSessionStore.getState().token && AsyncStorage.setItem(key, value),
   },
 });
+
+let pendingClient: PersistedClient | undefined;
+let writtenClient: PersistedClient | undefined;
+
+function needsWrite({ buster, timestamp, clientState: { queries } }: PersistedClient): boolean {
+  if (writtenClient?.buster !== buster) return true;
+  const written = writtenClient.clientState.queries;
+  return (
+    timestamp - writtenClient.timestamp >= UNCHANGED_WRITE_INTERVAL_MS ||
+    queries.length !== written.length ||
+    queries.some((query, index) => query.state.data !== written[index]?.state.data)
+  );
+}
+
+function writePendingClient(): void {
+  if (pendingClient && needsWrite(pendingClient)) {
+    writtenClient = pendingClient;
+    void storagePersister.persistClient(pendingClient);
+  }
+  pendingClient = undefined;
+}
+
+/** The library would write at once and after every poll, and so delay each screen's first paint. */
+const persister = {
+  ...storagePersister,
+  persistClient(client: PersistedClient) {
+    if (!pendingClient) setTimeout(writePendingClient, WRITE_DELAY_MS);
+    pendingClient = client;
+  },
+};
 
 export function createPersistOptions(
   staffId: string,

@@ -35,6 +35,15 @@ interface ReviewContext {
   existingItemIds?: readonly string[];
 }
 
+const parsedLines = new WeakMap<LineDraft, ReturnType<typeof lineInput.safeParse>>();
+
+/** A keystroke replaces one line, so the others need no second parse. */
+function parseLine(line: LineDraft) {
+  const result = parsedLines.get(line) ?? lineInput.safeParse(line, { reportInput: true });
+  parsedLines.set(line, result);
+  return result;
+}
+
 /** A line that is not valid yet counts as quantity 0. */
 function priceLine(
   draft: PrescriptionDraft,
@@ -43,7 +52,7 @@ function priceLine(
   catalogItem?: CatalogItem,
 ) {
   const item = catalogItem?.unit === line.unit ? catalogItem : undefined;
-  const { data, error } = lineInput.safeParse(line, { reportInput: true });
+  const { data, error } = parseLine(line);
   const issue = error?.issues[0];
   const qty = data ? calculateLineQuantity({ type: draft.type, packets }, data) : '0';
   return {

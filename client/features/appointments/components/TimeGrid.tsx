@@ -4,9 +4,9 @@ import {
   type DoctorSchedule,
 } from '@loquat/domain/appointments/appointment.api';
 import { getShifts, listSlotTimes, toMinutes, toTime } from '@loquat/domain/appointments/schedule';
-import { useRef } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
-import { AppText, Column, Row, useMeasuredWidth } from '@/components/ui';
+import { useDeferredValue, useRef } from 'react';
+import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
+import { AppText, Column, Row } from '@/components/ui';
 import { CORNER, SPACE } from '@/constants/scales';
 import { joinDetails } from '@/shared/i18n/useFormat';
 import { createStyles, useColors } from '@/shared/theme';
@@ -17,6 +17,7 @@ import type { SlotChoice } from './SlotPicker';
 
 const MINUTE_HEIGHT = 3;
 const LEAD_MINUTES = 30;
+const MIN_HEADER_HEIGHT = 200;
 const AXIS_WIDTH = 48;
 const MIN_COLUMN_WIDTH = 84;
 
@@ -78,7 +79,8 @@ function AppointmentBlock({
 export function TimeGrid({ columns, onSelectAppointment, onSelectSlot }: TimeGridProps) {
   const styles = useStyles();
   const scrollRef = useRef<ScrollView>(null);
-  const [viewportWidth, measureWidth] = useMeasuredWidth();
+  const { height: windowHeight } = useWindowDimensions();
+  const hasPainted = useDeferredValue(true, false);
   const layouts = columns.map((column) => ({
     ...column,
     blocks: layOutBlocks(column.appointments),
@@ -98,20 +100,27 @@ export function TimeGrid({ columns, onSelectAppointment, onSelectSlot }: TimeGri
   );
   const getTop = (minute: number) => (minute - firstHour * 60) * MINUTE_HEIGHT;
 
-  function scrollToFirstAwaited() {
-    const blocks = layouts.flatMap((layout) => layout.blocks);
-    const starts = blocks
-      .filter(({ appointment }) => isAwaited(appointment))
-      .map((block) => block.startMinute);
-    if (starts.length === 0) return;
-    scrollRef.current?.scrollTo({ y: getTop(Math.min(...starts) - LEAD_MINUTES), animated: false });
-  }
+  const awaitedStarts = layouts
+    .flatMap((layout) => layout.blocks)
+    .filter(({ appointment }) => isAwaited(appointment))
+    .map((block) => block.startMinute);
+  const initialTop =
+    awaitedStarts.length > 0 ? getTop(Math.min(...awaitedStarts) - LEAD_MINUTES) : 0;
+  const scrollToFirstAwaited = () =>
+    scrollRef.current?.scrollTo({ y: initialTop, animated: false });
+
+  // What lies outside the first view renders after the first paint.
+  const viewHeight = windowHeight - MIN_HEADER_HEIGHT;
+  const viewTop = Math.max(0, Math.min(initialTop, hours.length * 60 * MINUTE_HEIGHT - viewHeight));
+  const isRendered = (startMinute: number, endMinute: number) =>
+    hasPainted || (getTop(endMinute) > viewTop && getTop(startMinute) < viewTop + viewHeight);
 
   return (
-    <ScrollView horizontal onLayout={measureWidth}>
-      <Column
-        style={{ width: Math.max(viewportWidth, AXIS_WIDTH + columns.length * MIN_COLUMN_WIDTH) }}
-      >
+    <ScrollView
+      horizontal
+      contentContainerStyle={{ flexGrow: 1, width: AXIS_WIDTH + columns.length * MIN_COLUMN_WIDTH }}
+    >
+      <Column flex={1}>
         <Row gap="none" style={styles.titles}>
           {columns.map(({ title }, index) => (
             <Column key={index} flex={1}>
@@ -137,27 +146,31 @@ export function TimeGrid({ columns, onSelectAppointment, onSelectSlot }: TimeGri
           </View>
           {layouts.map(({ day, schedule, shifts, slotMinutes, blocks }, index) => (
             <View key={index} style={styles.column}>
-              {listSlotTimes(shifts, slotMinutes).map((time) => (
-                <Pressable
-                  key={time}
-                  accessible={false}
-                  tabIndex={-1}
-                  onPress={() => onSelectSlot?.({ doctorId: schedule?.doctorId, day, time })}
-                  style={({ pressed }) => [
-                    styles.slot,
-                    { top: getTop(toMinutes(time)), height: slotMinutes * MINUTE_HEIGHT },
-                    pressed && styles.pressed,
-                  ]}
-                />
-              ))}
-              {blocks.map((block) => (
-                <AppointmentBlock
-                  key={block.appointment.id}
-                  block={block}
-                  top={getTop(block.startMinute)}
-                  onPress={() => onSelectAppointment(block.appointment.id)}
-                />
-              ))}
+              {listSlotTimes(shifts, slotMinutes)
+                .filter((time) => isRendered(toMinutes(time), toMinutes(time) + slotMinutes))
+                .map((time) => (
+                  <Pressable
+                    key={time}
+                    accessible={false}
+                    tabIndex={-1}
+                    onPress={() => onSelectSlot?.({ doctorId: schedule?.doctorId, day, time })}
+                    style={({ pressed }) => [
+                      styles.slot,
+                      { top: getTop(toMinutes(time)), height: slotMinutes * MINUTE_HEIGHT },
+                      pressed && styles.pressed,
+                    ]}
+                  />
+                ))}
+              {blocks
+                .filter((block) => isRendered(block.startMinute, block.endMinute))
+                .map((block) => (
+                  <AppointmentBlock
+                    key={block.appointment.id}
+                    block={block}
+                    top={getTop(block.startMinute)}
+                    onPress={() => onSelectAppointment(block.appointment.id)}
+                  />
+                ))}
             </View>
           ))}
         </ScrollView>

@@ -2,7 +2,7 @@ import { formatQuantity } from '@loquat/domain/common/formatting';
 import { searchRows } from '@loquat/domain/common/search';
 import type { CatalogItem } from '@loquat/domain/pharmacy/item.api';
 import { formatItemLabel } from '@loquat/domain/pharmacy/itemLabel';
-import { useState, type Ref } from 'react';
+import { memo, useState, type Ref } from 'react';
 import { Pressable, View, type TextInput } from 'react-native';
 import { AppText, Column, SearchField } from '@/components/ui';
 import { CORNER, MIN_TOUCH_SIZE, SPACE } from '@/constants/scales';
@@ -25,7 +25,7 @@ interface ItemSearchProps {
 }
 
 /** Searches the catalog on the device. Enter picks the highlighted result. */
-export function ItemSearch({
+export const ItemSearch = memo(function ItemSearch({
   items,
   onSelect,
   isPreferred,
@@ -104,7 +104,7 @@ export function ItemSearch({
       )}
     </Column>
   );
-}
+});
 
 const useStyles = createStyles((colors) => ({
   results: {

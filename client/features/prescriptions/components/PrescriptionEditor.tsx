@@ -1,4 +1,5 @@
 import type { CatalogItem } from '@loquat/domain/pharmacy/item.api';
+import type { LineReview } from '@loquat/domain/prescriptions/draftReview';
 import { useCallback, useRef } from 'react';
 import { StyleSheet, View, type ScrollView, type TextInput } from 'react-native';
 import {
@@ -14,16 +15,41 @@ import {
 import { SPACE } from '@/constants/scales';
 import { ItemSearch } from '@/features/pharmacy/components/ItemSearch';
 import { useFormat } from '@/shared/i18n/useFormat';
+import { memoByValue } from '@/shared/memoByValue';
 import { useLayout } from '@/shared/theme';
 import { getPrescriptionType } from '../draftEdits';
 import { useLineStatusFormat } from '../hooks/useLineStatusFormat';
 import type { PrescriptionEditorState } from '../hooks/usePrescriptionEditor';
 import { usePrescriptionStrings } from '../locales';
 import { HerbalFields } from './HerbalFields';
-import { HerbTile, WesternLine } from './PrescriptionLines';
+import { HerbTile, WesternLine, type LineProps } from './PrescriptionLines';
 import { PrescriptionToolbar } from './PrescriptionToolbar';
 
 const MIN_HERB_TILE_WIDTH = 160;
+
+interface LineCellProps extends Pick<LineProps, 'autoFocus' | 'onEdit' | 'onSubmit'> {
+  review: LineReview;
+  isHerbal: boolean;
+  columnCount: number;
+  showsProblems: boolean;
+}
+
+/** Each keystroke reviews every line anew, so props are compared by value. */
+const LineCell = memoByValue(function LineCell({
+  review,
+  isHerbal,
+  columnCount,
+  showsProblems,
+  ...props
+}: LineCellProps) {
+  const formatLineStatus = useLineStatusFormat(showsProblems);
+  const Line = isHerbal ? HerbTile : WesternLine;
+  return (
+    <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>
+      <Line line={review.line} {...formatLineStatus(review)} {...props} />
+    </View>
+  );
+});
 
 interface PrescriptionEditorProps {
   editor: PrescriptionEditorState;
@@ -35,17 +61,20 @@ export function PrescriptionEditor({ editor, isSingle }: PrescriptionEditorProps
   const t = usePrescriptionStrings();
   const { formatMoney } = useFormat();
   const { isWide } = useLayout();
-  const formatLineStatus = useLineStatusFormat(editor.showsProblems);
   const [width, measureWidth] = useMeasuredWidth(MIN_HERB_TILE_WIDTH * 3);
   const searchRef = useRef<TextInput>(null);
   const scrollRef = useRef<ScrollView>(null);
   const focusSearch = useCallback(() => searchRef.current?.focus(), []);
+  const scrollToEnd = useCallback(() => scrollRef.current?.scrollToEnd({ animated: false }), []);
 
   const { active } = editor;
-  const isHerbal = active?.draft.type === 'herbal';
-  const Line = isHerbal ? HerbTile : WesternLine;
+  const activeType = active?.draft.type;
+  const isHerbal = activeType === 'herbal';
   const columnCount = isHerbal ? Math.max(1, Math.floor(width / MIN_HERB_TILE_WIDTH)) : 1;
-  const isOfActiveType = (item: CatalogItem) => getPrescriptionType(item) === active?.draft.type;
+  const isOfActiveType = useCallback(
+    (item: CatalogItem) => getPrescriptionType(item) === activeType,
+    [activeType],
+  );
 
   const body = (
     <QueryView query={editor.catalog}>
@@ -53,15 +82,16 @@ export function PrescriptionEditor({ editor, isSingle }: PrescriptionEditorProps
         <>
           <View onLayout={measureWidth} style={styles.grid}>
             {active?.lines.map((review) => (
-              <View key={review.line.key} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
-                <Line
-                  line={review.line}
-                  {...formatLineStatus(review)}
-                  autoFocus={review.line.key === editor.newLineKey}
-                  onEdit={editor.editLine}
-                  onSubmit={focusSearch}
-                />
-              </View>
+              <LineCell
+                key={review.line.key}
+                review={review}
+                isHerbal={isHerbal}
+                columnCount={columnCount}
+                showsProblems={editor.showsProblems}
+                autoFocus={review.line.key === editor.newLineKey}
+                onEdit={editor.editLine}
+                onSubmit={focusSearch}
+              />
             ))}
           </View>
           <ItemSearch
@@ -70,7 +100,7 @@ export function PrescriptionEditor({ editor, isSingle }: PrescriptionEditorProps
             isPreferred={isOfActiveType}
             hint={isWide ? t('keyboardHint') : undefined}
             onSelect={editor.addItem}
-            onResultsLayout={() => scrollRef.current?.scrollToEnd({ animated: false })}
+            onResultsLayout={scrollToEnd}
           />
           {!active && <EmptyHint icon="edit-3" text={t('noPrescription')} />}
         </>

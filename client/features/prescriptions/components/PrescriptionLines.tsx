@@ -21,7 +21,7 @@ import { createStyles } from '@/shared/theme';
 import type { LineStatus } from '../hooks/useLineStatusFormat';
 import { COMMON_USAGES, usePrescriptionStrings } from '../locales';
 
-interface LineProps extends LineStatus {
+export interface LineProps extends LineStatus {
   line: LineDraft;
   autoFocus: boolean;
   /** `changes` null removes the line. */
@@ -38,7 +38,7 @@ const NUMBER_INPUT_PROPS = {
   maxLength: 10,
 } as const;
 
-export const HerbTile = memo(function HerbTile({
+export function HerbTile({
   line,
   label,
   statusText,
@@ -103,9 +103,36 @@ export const HerbTile = memo(function HerbTile({
       </AppText>
     </Column>
   );
+}
+
+const UsageField = memo(function UsageField({
+  lineKey,
+  value,
+  onEdit,
+}: { lineKey: string; value: string } & Pick<LineProps, 'onEdit'>) {
+  const t = usePrescriptionStrings();
+  const language = useLanguage();
+  const changeUsage = (usage: string) => onEdit(lineKey, { usage });
+  return (
+    <TextField
+      label={t('usage')}
+      value={value}
+      onChangeText={changeUsage}
+      basis={160}
+      flex={4}
+      maxLength={200}
+      suffix={
+        <SuggestionMenu
+          fieldLabel={t('usage')}
+          suggestions={COMMON_USAGES.western[language]}
+          onSelect={changeUsage}
+        />
+      }
+    />
+  );
 });
 
-export const WesternLine = memo(function WesternLine({
+export function WesternLine({
   line,
   label,
   totalText,
@@ -118,10 +145,9 @@ export const WesternLine = memo(function WesternLine({
   const t = usePrescriptionStrings();
   const common = useCommonStrings();
   const styles = useStyles();
-  const language = useLanguage();
   const timesRef = useRef<TextInput>(null);
   const daysRef = useRef<TextInput>(null);
-  const bindField = (field: 'dose' | 'timesPerDay' | 'days' | 'usage') => ({
+  const bindField = (field: 'dose' | 'timesPerDay' | 'days') => ({
     label: t(field),
     value: line[field],
     onChangeText: (value: string) => onEdit(line.key, { [field]: value }),
@@ -172,23 +198,11 @@ export const WesternLine = memo(function WesternLine({
           ref={daysRef}
           onSubmitEditing={onSubmit}
         />
-        <TextField
-          {...bindField('usage')}
-          basis={160}
-          flex={4}
-          maxLength={200}
-          suffix={
-            <SuggestionMenu
-              fieldLabel={t('usage')}
-              suggestions={COMMON_USAGES.western[language]}
-              onSelect={(usage) => onEdit(line.key, { usage })}
-            />
-          }
-        />
+        <UsageField lineKey={line.key} value={line.usage} onEdit={onEdit} />
       </FieldRow>
     </Column>
   );
-});
+}
 
 const useStyles = createStyles((colors) => ({
   box: {

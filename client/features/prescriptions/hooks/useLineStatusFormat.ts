@@ -6,7 +6,6 @@ import { describeWarning } from '@loquat/domain/prescriptions/safetyWarnings';
 import { joinDetails, useFormat } from '@/shared/i18n/useFormat';
 import { usePrescriptionStrings } from '../locales';
 
-/** Strings only, so that a memoized line re-renders only when what it shows has changed. */
 export interface LineStatus {
   label: string;
   totalText: string;

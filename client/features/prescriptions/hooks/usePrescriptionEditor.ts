@@ -6,6 +6,7 @@ import type { PrescriptionType } from '@loquat/domain/prescriptions/prescription
 import { getDistinctWarnings } from '@loquat/domain/prescriptions/safetyWarnings';
 import type { LineDraft, PrescriptionDraft } from '@loquat/domain/visits/draft';
 import { useCallback, useMemo, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { useCatalog } from '@/features/pharmacy/services/item.service';
 import { useLanguage } from '@/shared/i18n/i18n';
 import { useStaffSession } from '@/shared/session/useStaffSession';
@@ -22,7 +23,6 @@ import { usePrescriptionStrings } from '../locales';
 
 interface EditorOptions {
   drafts: PrescriptionDraft[];
-  /** Must keep its identity across renders. */
   updateDrafts: (update: (drafts: PrescriptionDraft[]) => PrescriptionDraft[]) => void;
   allergies: string;
   existingItemIds?: string[];
@@ -108,17 +108,15 @@ export function usePrescriptionEditor({
     warnings: getDistinctWarnings(reviews.flatMap((review) => review.warnings)),
     filledDrafts: drafts.filter((draft) => draft.lines.length > 0),
     saveDraft,
-    addItem,
+    addItem: useLatestCallback(addItem),
     applyFormula,
     selectPrescription,
     checkLines,
     addPrescription: (type: PrescriptionType) => saveDraft(createPrescriptionDraft(type, language)),
     removePrescription: (key: string) =>
       updateDrafts((current) => current.filter((draft) => draft.key !== key)),
-    editLine: useCallback(
-      (key: string, changes: Partial<LineDraft> | null) =>
-        updateDrafts((current) => editLine(current, key, changes)),
-      [updateDrafts],
+    editLine: useLatestCallback((key: string, changes: Partial<LineDraft> | null) =>
+      updateDrafts((current) => editLine(current, key, changes)),
     ),
   };
 }

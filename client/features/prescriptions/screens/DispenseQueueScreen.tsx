@@ -1,5 +1,7 @@
+import type { EndpointOutput } from '@loquat/domain/common/endpoint';
+import type { prescriptionApi } from '@loquat/domain/prescriptions/prescription.api';
 import { router } from 'expo-router';
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import {
   Badge,
   Card,
@@ -23,10 +25,29 @@ import { useDispenseQueue } from '../services/prescription.service';
 
 const TABS = ['pending', 'dispensed'] as const;
 
-export function DispenseQueueScreen() {
+type QueueEntry = EndpointOutput<typeof prescriptionApi.listQueue>['items'][number];
+
+const QueueRow = memo(function QueueRow({ row, selected }: { row: QueueEntry; selected: boolean }) {
   const t = usePrescriptionStrings();
   const formatElapsed = useElapsedFormat();
   const { formatSize } = usePrescriptionFormat();
+  return (
+    <SelectableRow
+      leading={<Tile label={row.ticketNumber} />}
+      title={row.patient.name}
+      subtitle={joinDetails(formatSize(row), formatElapsed(row.dispensedAt ?? row.createdAt))}
+      selected={selected}
+      onPress={() => router.setParams({ id: row.id })}
+    >
+      {row.status === 'pending' && (
+        <Badge tone={row.short ? 'error' : 'success'} label={t(row.short ? 'short' : 'ready')} />
+      )}
+    </SelectableRow>
+  );
+});
+
+export function DispenseQueueScreen() {
+  const t = usePrescriptionStrings();
   const { isWide } = useLayout();
   const counts = useWorkCounts().data;
   const [status = 'pending'] = useRouteChoice('status', TABS);
@@ -66,25 +87,7 @@ export function DispenseQueueScreen() {
           query={prescriptions}
           getKey={getId}
           empty={{ icon: 'clipboard', text: t('emptyQueue') }}
-          renderRow={(row) => (
-            <SelectableRow
-              leading={<Tile label={row.ticketNumber} />}
-              title={row.patient.name}
-              subtitle={joinDetails(
-                formatSize(row),
-                formatElapsed(row.dispensedAt ?? row.createdAt),
-              )}
-              selected={row.id === selectedId}
-              onPress={() => setSelectedId(row.id)}
-            >
-              {row.status === 'pending' && (
-                <Badge
-                  tone={row.short ? 'error' : 'success'}
-                  label={t(row.short ? 'short' : 'ready')}
-                />
-              )}
-            </SelectableRow>
-          )}
+          renderRow={(row) => <QueueRow row={row} selected={row.id === selectedId} />}
         />
       }
     >

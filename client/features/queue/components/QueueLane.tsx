@@ -1,8 +1,18 @@
 import { ticketApi, type Ticket, type TicketStatus } from '@loquat/domain/queue/ticket.api';
 import type { Staff } from '@loquat/domain/staff/staff.api';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
-import { useDeferredValue } from 'react';
-import { AppText, Button, Card, Column, EmptyHint, Row, type ButtonProps } from '@/components/ui';
+import { StyleSheet } from 'react-native';
+import {
+  AppText,
+  Button,
+  Card,
+  Column,
+  getId,
+  QueryList,
+  Row,
+  type ButtonProps,
+} from '@/components/ui';
+import { SPACE } from '@/constants/scales';
 import { SentBackNotices } from '@/features/prescriptions/components/SentBackNotices';
 import { useApiMutation } from '@/shared/api/useApiMutation';
 import { useCommonStrings } from '@/shared/i18n/locales';
@@ -10,8 +20,6 @@ import { joinDetails } from '@/shared/i18n/useFormat';
 import { useStaffSession } from '@/shared/session/useStaffSession';
 import { useQueueStrings } from '../locales';
 import { CalledTicket, TicketRow } from './TicketViews';
-
-const INITIAL_ROW_COUNT = 7;
 
 /** Key it by the first waiting ticket, so that a lost reply's key is not reused for the next one. */
 export function CallNextButton({
@@ -39,34 +47,49 @@ function calculateAverageMinutes(doneTickets: Ticket[]): number {
   return Math.round(durations.reduce((sum, minutes) => sum + minutes / durations.length, 0));
 }
 
-function TicketSection({ title, tickets }: { title: string; tickets: Ticket[] }) {
-  // The rows below the fold render after the first paint.
-  const rowCount = useDeferredValue(Infinity, INITIAL_ROW_COUNT);
-  if (tickets.length === 0) return null;
-  return (
-    <Column gap="xs" role="group" aria-label={title}>
-      <AppText variant="label">{title}</AppText>
-      <Column>
-        {tickets.slice(0, rowCount).map((ticket) => (
-          <TicketRow key={ticket.id} ticket={ticket} />
-        ))}
-      </Column>
-    </Column>
-  );
+export interface QueueLaneProps {
+  doctor: Staff;
+  tickets: Ticket[];
+  refetch: () => Promise<unknown>;
 }
 
-export function QueueLane({ doctor, tickets }: { doctor: Staff; tickets: Ticket[] }) {
+export function QueueLane({ doctor, tickets, refetch }: QueueLaneProps) {
   const t = useQueueStrings();
   const common = useCommonStrings();
   const { staff, isAllowed } = useStaffSession();
   const filterByStatus = (status: TicketStatus) =>
     tickets.filter((ticket) => ticket.status === status);
   const waiting = filterByStatus('waiting');
+  const inConsultation = filterByStatus('in_consult');
   const averageMinutes = calculateAverageMinutes(filterByStatus('done'));
   const doctorName = common('doctorName', { name: doctor.name });
 
+  const listHeader = (
+    <Column gap="md">
+      {doctor.id === staff.id && <SentBackNotices />}
+      {filterByStatus('called').map((ticket) => (
+        <CalledTicket key={ticket.id} ticket={ticket} />
+      ))}
+      {inConsultation.length > 0 && (
+        <Column role="group" aria-label={t('inConsultation')}>
+          <AppText variant="label" style={styles.sectionTitle}>
+            {t('inConsultation')}
+          </AppText>
+          {inConsultation.map((ticket) => (
+            <TicketRow key={ticket.id} ticket={ticket} />
+          ))}
+        </Column>
+      )}
+      {waiting.length > 0 && (
+        <AppText variant="label" style={styles.sectionTitle}>
+          {t('waiting')}
+        </AppText>
+      )}
+    </Column>
+  );
+
   return (
-    <Card basis={400} role="region" aria-label={doctorName}>
+    <Card flex={1} role="region" aria-label={doctorName}>
       <Row>
         <Column flex={1}>
           <AppText variant="section">{doctorName}</AppText>
@@ -81,13 +104,15 @@ export function QueueLane({ doctor, tickets }: { doctor: Staff; tickets: Ticket[
           <CallNextButton key={waiting[0]?.id} doctorId={doctor.id} variant="primary" />
         )}
       </Row>
-      {doctor.id === staff.id && <SentBackNotices />}
-      {filterByStatus('called').map((ticket) => (
-        <CalledTicket key={ticket.id} ticket={ticket} />
-      ))}
-      <TicketSection title={t('inConsultation')} tickets={filterByStatus('in_consult')} />
-      <TicketSection title={t('waiting')} tickets={waiting} />
-      {waiting.length === 0 && <EmptyHint icon="users" text={t('emptyLane')} />}
+      <QueryList
+        query={{ data: { items: waiting }, error: null, refetch }}
+        getKey={getId}
+        header={listHeader}
+        empty={{ icon: 'users', text: t('emptyLane') }}
+        renderRow={(ticket) => <TicketRow ticket={ticket} />}
+      />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ sectionTitle: { marginBottom: SPACE.xs } });

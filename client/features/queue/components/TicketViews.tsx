@@ -1,5 +1,6 @@
 import { ticketApi, type Ticket } from '@loquat/domain/queue/ticket.api';
 import { memo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { ActionMenu, AppText, Button, Column, ListRow, Panel, Row, Tile } from '@/components/ui';
 import { usePatientFormat } from '@/features/patients/hooks/usePatientFormat';
 import { AbandonVisitDialog } from '@/features/visits/components/AbandonVisitDialog';
@@ -41,7 +42,7 @@ export function CalledTicket({ ticket }: { ticket: Ticket }) {
       <AppText variant="display" color="onPanel">
         {ticket.number}
       </AppText>
-      <Column basis={200}>
+      <Column basis={136}>
         <AppText variant="label" color="onPanelSecondary">
           {t('called')}
         </AppText>
@@ -53,7 +54,7 @@ export function CalledTicket({ ticket }: { ticket: Ticket }) {
         </AppText>
       </Column>
       {isAllowed('editFrontDesk') && (
-        <Row>
+        <Row wrap style={styles.calledActions}>
           <Button
             needsServer
             label={t('skip')}
@@ -125,3 +126,5 @@ export const TicketRow = memo(function TicketRow({ ticket }: { ticket: Ticket })
     </ListRow>
   );
 });
+
+const styles = StyleSheet.create({ calledActions: { maxWidth: '100%' } });

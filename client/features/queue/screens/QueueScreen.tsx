@@ -1,15 +1,15 @@
 import type { TicketStatus } from '@loquat/domain/queue/ticket.api';
 import { isActiveDoctor } from '@loquat/domain/staff/permissions';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { Button, Dialog, QueryView, Row, Screen, ScrollArea } from '@/components/ui';
+import { ActionMenu, Button, Dialog, QueryView, Screen } from '@/components/ui';
 import { NoDoctorsNotice } from '@/features/staff/components/DoctorChips';
 import { useStaffList } from '@/features/staff/services/staff.service';
 import { VisitTotalList } from '@/features/visits/components/VisitTotalList';
 import { joinDetails } from '@/shared/i18n/useFormat';
 import { useStaffSession } from '@/shared/session/useStaffSession';
+import { useLayout } from '@/shared/theme';
 import { DisplayLinkDialog } from '../components/DisplayLinkDialog';
-import { QueueLane } from '../components/QueueLane';
+import { QueueBoard } from '../components/QueueBoard';
 import { WalkInButton } from '../components/WalkInDialog';
 import { useQueueStrings } from '../locales';
 import { useTickets } from '../services/ticket.service';
@@ -17,10 +17,16 @@ import { useTickets } from '../services/ticket.service';
 export function QueueScreen() {
   const t = useQueueStrings();
   const { staff, isAllowed } = useStaffSession();
+  const { isPhone } = useLayout();
   const board = useTickets();
   const staffList = useStaffList();
   const [dialog, setDialog] = useState<'display' | 'seen'>();
   const closeDialog = () => setDialog(undefined);
+  const showSeen = { label: t('seenToday'), onPress: () => setDialog('seen') };
+  const showDisplay = isAllowed('editFrontDesk') && {
+    label: t('display'),
+    onPress: () => setDialog('display'),
+  };
 
   const tickets = board.data?.items ?? [];
   const countTickets = (status: TicketStatus) => ({
@@ -31,6 +37,7 @@ export function QueueScreen() {
     .map((doctor) => ({
       doctor,
       tickets: tickets.filter(({ doctorId }) => doctorId === doctor.id),
+      refetch: board.refetch,
     }))
     .filter((lane) => isActiveDoctor(lane.doctor) || lane.tickets.length > 0)
     .sort(
@@ -46,29 +53,21 @@ export function QueueScreen() {
       )}
       actions={
         <>
-          <Button variant="bare" label={t('seenToday')} onPress={() => setDialog('seen')} />
-          {isAllowed('editFrontDesk') && (
-            <Button icon="monitor" label={t('display')} onPress={() => setDialog('display')} />
+          {isPhone ? (
+            <ActionMenu actions={[showSeen, showDisplay]} />
+          ) : (
+            <>
+              <Button variant="bare" {...showSeen} />
+              {showDisplay && <Button icon="monitor" {...showDisplay} />}
+            </>
           )}
           <WalkInButton />
         </>
       }
     >
-      <ScrollArea>
-        <QueryView<unknown> query={staffList.data ? board : staffList}>
-          {() =>
-            lanes.length === 0 ? (
-              <NoDoctorsNotice />
-            ) : (
-              <Row wrap gap="lg" align="stretch" style={styles.lanes}>
-                {lanes.map((lane) => (
-                  <QueueLane key={lane.doctor.id} {...lane} />
-                ))}
-              </Row>
-            )
-          }
-        </QueryView>
-      </ScrollArea>
+      <QueryView<unknown> query={staffList.data ? board : staffList}>
+        {() => (lanes.length === 0 ? <NoDoctorsNotice /> : <QueueBoard lanes={lanes} />)}
+      </QueryView>
       {dialog === 'display' && <DisplayLinkDialog onClose={closeDialog} />}
       {dialog === 'seen' && (
         <Dialog hasList title={t('seenToday')} onClose={closeDialog}>
@@ -78,5 +77,3 @@ export function QueueScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ lanes: { flexGrow: 1, alignContent: 'stretch' } });

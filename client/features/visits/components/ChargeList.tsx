@@ -1,7 +1,6 @@
 import { calculateAmount } from '@loquat/domain/common/decimal';
 import type { VisitDraft } from '@loquat/domain/visits/draft';
 import type { VisitDetail } from '@loquat/domain/visits/visit.api';
-import { memo } from 'react';
 import {
   ActionMenu,
   AppText,
@@ -45,13 +44,7 @@ function changeQuantity(
     .filter((charge) => charge.qty > 0);
 }
 
-export const ChargeList = memo(function ChargeList({
-  visit,
-  charges,
-}: {
-  visit: VisitDetail;
-  charges: Charges;
-}) {
+export function ChargeList({ visit, charges }: { visit: VisitDetail; charges: Charges }) {
   const t = useVisitStrings();
   const common = useCommonStrings();
   const services = useServices().data?.items;
@@ -89,4 +82,4 @@ export const ChargeList = memo(function ChargeList({
       ))}
     </Column>
   );
-});
+}

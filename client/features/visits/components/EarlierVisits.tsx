@@ -1,5 +1,5 @@
 import type { Visit, VisitDetail } from '@loquat/domain/visits/visit.api';
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { Button, Column, Dialog, EmptyHint, ListRow, QueryView } from '@/components/ui';
 import { toPrescriptionDraft } from '@/features/prescriptions/draftEdits';
 import { usePrescriptionFormat } from '@/features/prescriptions/hooks/usePrescriptionFormat';
@@ -26,10 +26,7 @@ interface EarlierVisitsProps {
   onRepeated: (key: string | undefined) => void;
 }
 
-export const EarlierVisits = memo(function EarlierVisits({
-  visit,
-  onRepeated,
-}: EarlierVisitsProps) {
+export function EarlierVisits({ visit, onRepeated }: EarlierVisitsProps) {
   const t = useVisitStrings();
   const { formatDay } = useFormat();
   const { formatContents } = usePrescriptionFormat();
@@ -83,4 +80,4 @@ export const EarlierVisits = memo(function EarlierVisits({
       )}
     </QueryView>
   );
-});
+}

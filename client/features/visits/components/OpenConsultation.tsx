@@ -1,10 +1,9 @@
 import { sumAmounts } from '@loquat/domain/common/decimal';
-import type { PrescriptionDraft } from '@loquat/domain/visits/draft';
 import { visitApi, type VisitDetail } from '@loquat/domain/visits/visit.api';
 import { vitalsInput } from '@loquat/domain/visits/vitals';
-import { useCallback } from 'react';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText, Card, Column, Icon, Notice, Row, ScrollArea } from '@/components/ui';
+import { AppText, Column, Icon, Row, ScrollArea } from '@/components/ui';
 import { PrescribeButton } from '@/features/prescriptions/components/PrescribeButton';
 import { PrescriptionEditor } from '@/features/prescriptions/components/PrescriptionEditor';
 import { SentBackNotices } from '@/features/prescriptions/components/SentBackNotices';
@@ -23,15 +22,13 @@ import {
   useDraftPart,
   useHasUnsentDraft,
 } from '../services/draft.service';
-import { ChargeList, usePricedCharges } from './ChargeList';
+import { usePricedCharges } from './ChargeList';
+import { HistoryCard, RecordCard } from './ConsultationCards';
 import { ConsultationFrame } from './ConsultationFrame';
 import { ConsultationMenu } from './ConsultationMenu';
-import { EarlierVisits } from './EarlierVisits';
 import { OpenFollowUps } from './OpenFollowUps';
-import { RecentNotes } from './RecentNotes';
-import { RecordFields, VitalFields } from './RecordFields';
 
-function SaveStatus({ visitId }: { visitId: string }) {
+const SaveStatus = memo(function SaveStatus({ visitId }: { visitId: string }) {
   const t = useVisitStrings();
   const common = useCommonStrings();
   const isUnsent = useHasUnsentDraft(visitId);
@@ -42,7 +39,7 @@ function SaveStatus({ visitId }: { visitId: string }) {
       <AppText variant="caption">{isUnsent ? unsentText : common('saved')}</AppText>
     </Row>
   );
-}
+});
 
 export function OpenConsultation({ visit }: { visit: VisitDetail }) {
   const t = useVisitStrings();
@@ -52,14 +49,10 @@ export function OpenConsultation({ visit }: { visit: VisitDetail }) {
   const completedFollowUpIds = useDraftPart(visit, 'completedFollowUpIds');
   const charges = usePricedCharges(chargeDrafts).filter((charge) => charge.amount);
   const finishing = useApiMutation(visitApi.finish);
-  const updateDrafts = useCallback(
-    (update: (drafts: PrescriptionDraft[]) => PrescriptionDraft[]) =>
-      editDraft(visit, ({ prescriptions }) => ({ prescriptions: update(prescriptions) })),
-    [visit],
-  );
   const editor = usePrescriptionEditor({
     drafts: useDraftPart(visit, 'prescriptions'),
-    updateDrafts,
+    updateDrafts: (update) =>
+      editDraft(visit, ({ prescriptions }) => ({ prescriptions: update(prescriptions) })),
     allergies: visit.patient.allergies,
   });
   const total = sumAmounts([editor.total, ...charges.map((charge) => charge.amount ?? 0)]);
@@ -90,23 +83,7 @@ export function OpenConsultation({ visit }: { visit: VisitDetail }) {
     });
   }
 
-  const record = (
-    <>
-      {visit.addenda.map(({ id, text }) => (
-        <Notice key={id} tone="warning" text={`${t('fromOtherDevice')}\n${text}`} />
-      ))}
-      <RecordFields visit={visit} />
-      <VitalFields visit={visit} />
-      <ChargeList visit={visit} charges={chargeDrafts} />
-    </>
-  );
   const followUps = <OpenFollowUps visit={visit} completedIds={completedFollowUpIds} />;
-  const earlierVisits = (
-    <>
-      <RecentNotes patientId={visit.patientId} />
-      <EarlierVisits visit={visit} onRepeated={editor.selectPrescription} />
-    </>
-  );
 
   return (
     <ConsultationFrame
@@ -132,23 +109,21 @@ export function OpenConsultation({ visit }: { visit: VisitDetail }) {
       <SentBackNotices />
       {isWide ? (
         <Row flex={1} gap="lg" align="stretch">
-          <Card title={t('record')} style={styles.recordColumn}>
-            <ScrollArea>{record}</ScrollArea>
-          </Card>
+          <Column style={styles.recordColumn}>
+            <RecordCard visit={visit} />
+          </Column>
           <PrescriptionEditor editor={editor} />
           <Column gap="lg" style={styles.historyColumn}>
             {followUps}
-            <Card flex={1} title={t('earlierVisits')}>
-              <ScrollArea>{earlierVisits}</ScrollArea>
-            </Card>
+            <HistoryCard visit={visit} onRepeated={editor.selectPrescription} />
           </Column>
         </Row>
       ) : (
         <ScrollArea>
           {followUps}
-          <Card title={t('record')}>{record}</Card>
+          <RecordCard visit={visit} />
           <PrescriptionEditor editor={editor} />
-          <Card title={t('earlierVisits')}>{earlierVisits}</Card>
+          <HistoryCard visit={visit} onRepeated={editor.selectPrescription} />
         </ScrollArea>
       )}
     </ConsultationFrame>

@@ -1,5 +1,4 @@
 import { patientApi } from '@loquat/domain/patients/patient.api';
-import { memo } from 'react';
 import { Notice } from '@/components/ui';
 import { SLOW_POLL_INTERVAL_MS, useApiQuery } from '@/shared/api/useApiQuery';
 import { joinDetails, useFormat } from '@/shared/i18n/useFormat';
@@ -7,7 +6,7 @@ import { joinDetails, useFormat } from '@/shared/i18n/useFormat';
 const SHOWN_NOTE_COUNT = 2;
 
 /** What the team last noted about the patient. */
-export const RecentNotes = memo(function RecentNotes({ patientId }: { patientId: string }) {
+export function RecentNotes({ patientId }: { patientId: string }) {
   const { formatDay } = useFormat();
   const notes = useApiQuery(
     patientApi.listNotes,
@@ -22,4 +21,4 @@ export const RecentNotes = memo(function RecentNotes({ patientId }: { patientId:
       text={`${text}\n${joinDetails(authorName, formatDay(createdAt))}`}
     />
   ));
-});
+}

@@ -3,14 +3,14 @@ import { RECORD_FIELDS } from '@loquat/domain/templates/recordFields';
 import { MAX_RECORD_TEXT_LENGTH } from '@loquat/domain/visits/record';
 import type { VisitDetail } from '@loquat/domain/visits/visit.api';
 import { VITAL_NAMES, VITALS, vitalsInput } from '@loquat/domain/visits/vitals';
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { Chip, FieldRow, Row, TextField } from '@/components/ui';
 import { useRecordLayout } from '@/features/templates/services/template.service';
 import { useLanguage } from '@/shared/i18n/i18n';
 import { useVisitStrings } from '../locales';
 import { editDraft, useDraftPart } from '../services/draft.service';
 
-export const RecordFields = memo(function RecordFields({ visit }: { visit: VisitDetail }) {
+export function RecordFields({ visit }: { visit: VisitDetail }) {
   const texts = useDraftPart(visit, 'texts');
   const { fields, getLabel } = useRecordLayout();
   // A field that the template has dropped meanwhile stays while it holds text.
@@ -26,9 +26,9 @@ export const RecordFields = memo(function RecordFields({ visit }: { visit: Visit
       }
     />
   ));
-});
+}
 
-export const VitalFields = memo(function VitalFields({ visit }: { visit: VisitDetail }) {
+export function VitalFields({ visit }: { visit: VisitDetail }) {
   const vitals = useDraftPart(visit, 'vitals');
   const t = useVisitStrings();
   const language = useLanguage();
@@ -64,4 +64,4 @@ export const VitalFields = memo(function VitalFields({ visit }: { visit: VisitDe
       })}
     </FieldRow>
   );
-});
+}

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { shiftDay } from '../../common/days';
-import { Decimal, sumDecimals } from '../../common/decimal';
+import { sumDecimals } from '../../common/decimal';
 import { allocateStock } from '../allocation';
 import { calculateDailyUse, forecastBatches } from '../forecast';
 import { suggestHerbGroup } from '../herbGroups';
