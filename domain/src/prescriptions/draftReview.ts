@@ -101,7 +101,9 @@ export function reviewPrescriptionDrafts(
       total: sumAmounts(lines.map((line) => line.amount)),
       lines: lines.map((line) => ({
         ...line,
-        isDuplicate: duplicates.has(line.itemId) || existingItemIds.includes(line.itemId),
+        isDuplicate:
+          duplicates.has(line.itemId) ||
+          (draft.type === 'western' && existingItemIds.includes(line.itemId)),
         shortage: shortages.get(line.itemId),
         warnings: warnings.filter(({ itemId }) => itemId === line.itemId),
       })),

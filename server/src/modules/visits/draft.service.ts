@@ -106,7 +106,7 @@ export async function closeDraft(
   const editors = recordSequence(state, draftVersion);
   const [addendum] = await awaitPipelined([
     keepAsAddendum(context, id, describeDisplacedContent(unseen, kept, language)),
-    upsertDraftState(context, id, { ...state, draft: null, editors }),
+    upsertDraftState(context, id, { ...state, draft: null, partChanges: [], editors }),
   ]);
   return addendum;
 }
