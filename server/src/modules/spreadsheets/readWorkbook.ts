@@ -5,6 +5,7 @@ import { zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/node';
 import yauzl from 'yauzl';
 import { DomainError } from '../../shared/errors';
+import { applyZeroPadding } from './zeroPadding';
 
 const EXCEL_SIGNIFICANT_DIGITS = 15;
 const MAX_GRID_CELL_COUNT = MAX_ROW_COUNT * 250;
@@ -26,7 +27,7 @@ function countGridCells(xml: string): number {
 }
 
 /** yauzl verifies each entry's declared size, so the parser receives only data within the limits. */
-async function repackWithinLimits(file: Buffer): Promise<Buffer> {
+async function unpackWithinLimits(file: Buffer) {
   const archive = await yauzl.fromBufferPromise(file);
   const entries: Record<string, Buffer> = {};
   let unpackedBytes = 0;
@@ -39,7 +40,7 @@ async function repackWithinLimits(file: Buffer): Promise<Buffer> {
     if (cellCount > MAX_GRID_CELL_COUNT) throw new DomainError('SPREADSHEET_TOO_LARGE');
     entries[entry.fileName] = content;
   }
-  return Buffer.from(zipSync(entries, { level: 0 }));
+  return entries;
 }
 
 function formatCell(cell: unknown): string {
@@ -52,7 +53,8 @@ function formatCell(cell: unknown): string {
 
 export async function readWorkbook(file: Buffer) {
   try {
-    const sheets = await readExcelFile(await repackWithinLimits(file));
+    const entries = applyZeroPadding(await unpackWithinLimits(file));
+    const sheets = await readExcelFile(Buffer.from(zipSync(entries, { level: 0 })));
     return sheets.map(({ sheet, data }) => ({
       name: sheet,
       grid: data.map((row) => row.map(formatCell)),

@@ -65,6 +65,15 @@ test("a workbook's date and number cells read like text", async ({ clinic }) => 
   expect((await previewStock(clinic, file)).rows).toMatchObject([EXPECTED_ROW]);
 });
 
+test('a batch number keeps the zeros that its cell format shows', async ({ clinic }) => {
+  const withPadding = (value) => ({ value, format: '0000' });
+  const file = await writeExcelFile([
+    HEADINGS.split(','),
+    ['阿莫西林', '粒', withPadding(12), '2027-05-31', withPadding(1200), withPadding(0.5)],
+  ]).toBuffer();
+  expect((await previewStock(clinic, file)).rows).toMatchObject([EXPECTED_ROW]);
+});
+
 test('the heading 失效期 ends a month earlier', async ({ clinic }) => {
   const csv = CLEAN_CSV.replace('有效期至', '失效期').replace('2027-05-31', '2027-05');
   expect((await previewStock(clinic, csv)).rows).toMatchObject([{ expiry: '2027-04-30' }]);
