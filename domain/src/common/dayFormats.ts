@@ -1,4 +1,4 @@
-import { addDays } from 'date-fns/addDays';
+import type { Day as Weekday } from 'date-fns';
 import { format } from 'date-fns/format';
 import { enGB } from 'date-fns/locale/en-GB';
 import { zhCN } from 'date-fns/locale/zh-CN';
@@ -6,7 +6,6 @@ import { parseISO } from 'date-fns/parseISO';
 import type { Language } from './language';
 
 const LOCALES = { en: enGB, zh: zhCN };
-const REFERENCE_MONDAY = new Date(2024, 0, 1);
 
 const PATTERNS = {
   date: { en: 'd MMM yyyy', zh: 'yyyy年M月d日' },
@@ -26,5 +25,7 @@ export function formatDay(value: string, language: Language, style: DayStyle = '
 
 /** `weekdayIndex` 0 is Monday. */
 export function getWeekdayName(weekdayIndex: number, language: Language): string {
-  return format(addDays(REFERENCE_MONDAY, weekdayIndex), 'EEE', { locale: LOCALES[language] });
+  return LOCALES[language].localize.day(((weekdayIndex + 1) % 7) as Weekday, {
+    width: 'abbreviated',
+  });
 }

@@ -124,9 +124,9 @@ export function checkStockRows(
     const supplier = reader.readOptionalCell('supplier', supplierField);
     const holdReason = reader.readOptionalCell('holdReason', holdReasonField);
     const row: StockRow = {
+      name,
       ...source,
       ...label,
-      name,
       qty,
       unitCost,
       itemId: item?.id ?? null,

@@ -44,11 +44,12 @@ export function compileClinicQuery<Values extends unknown[], Row>(
   buildQuery: (context: QueryContext, ...placeholders: Placeholders<Values>) => Compilable<Row>,
 ) {
   const execute = compileOnce<[string, string, Day, ...unknown[]], Row>(
-    (db, id, timeZone, today, ...placeholders) =>
-      buildQuery(
-        { db, clinic: { id, timeZone }, today },
-        ...(placeholders as Placeholders<Values>),
-      ),
+    (db, clinicId, timeZone, day, ...placeholders) => {
+      // Subqueries hide the values from the planner, which would otherwise replan for a large clinic.
+      const clinic = { id: sql<string>`(select ${clinicId}::uuid)`, timeZone };
+      const today = sql<Day>`(select ${day}::date)`;
+      return buildQuery({ db, clinic, today }, ...(placeholders as Placeholders<Values>));
+    },
     buildQuery.length + 2,
   );
   return ({ db, clinic, today }: ClinicContext, ...values: Values) =>

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { suggestHerbGroup } from '../../pharmacy/herbGroups';
 import { matchesAllergy } from '../allergies';
+import { reviewPrescriptionDrafts } from '../draftReview';
 import { findSafetyWarnings } from '../safetyWarnings';
 import { findDuplicateHerbs, findShortages } from '../warnings';
 
@@ -81,3 +82,15 @@ test.for([
 ])('the allergy "%s" does not match %s', ([allergies, name]) => {
   expect(matchesAllergy(allergies, name)).toBe(false);
 });
+
+test.for([
+  ['western', true],
+  ['herbal', false],
+])(
+  "a %s line whose item is on the visit's other prescription is a duplicate: %s",
+  ([type, expected]) => {
+    const draft = { type, packets: '1', lines: [{ itemId: 'a' }] };
+    const context = { itemsById: new Map(), allergies: '', existingItemIds: ['a'] };
+    expect(reviewPrescriptionDrafts([draft], context)[0].lines[0].isDuplicate).toBe(expected);
+  },
+);

@@ -12,7 +12,9 @@ function buildAppointmentQuery({ db, clinic }: QueryContext, filter: Expression<
   // Sorted first, so that PostgreSQL sends rows while it looks up the later ones' patients.
   const sortedRows = db
     .selectFrom('appointments')
-    .innerJoin('staff', 'staff.id', 'appointments.doctorId')
+    .innerJoin('staff', (join) =>
+      join.onRef('staff.id', '=', 'doctorId').on('staff.clinicId', '=', clinic.id),
+    )
     .selectAll('appointments')
     .select([
       'staff.name as doctorName',

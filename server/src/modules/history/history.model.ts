@@ -24,7 +24,8 @@ export async function selectHistory(
     .select((eb) => eb.fn.coalesce('patients.name', 'staff.name').as('subjectName'))
     .where('history.clinicId', '=', clinic.id)
     .orderBy('history.id', 'desc');
-  if (entity) query = query.where('entity', '=', entity);
+  // A literal lets the reused plan take the partial index of the rare entities.
+  if (entity) query = query.where('entity', '=', sql.lit(entity));
   if (patientId) {
     // History is append-only, so a merged duplicate's rows keep the duplicate's id.
     query = query.where(sql<boolean>`subject_id = any(array(

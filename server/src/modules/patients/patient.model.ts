@@ -114,7 +114,7 @@ export function insertPatients(
   { db, clinic, now }: ClinicContext,
   patients: Omit<Insertable<PatientTable>, 'clinicId' | 'createdAt'>[],
 ) {
-  const rows = patients.map((patient) => ({ ...patient, clinicId: clinic.id, createdAt: now }));
+  const rows = patients.map((patient) => ({ createdAt: now, ...patient, clinicId: clinic.id }));
   return buildBulkInsert(db, 'patients', rows).returning(PATIENT_COLUMNS).execute();
 }
 

@@ -3,6 +3,7 @@ import { normalizeSearchTerm } from '@loquat/domain/common/search';
 import type { Patient, patientApi } from '@loquat/domain/patients/patient.api';
 import { sql } from 'kysely';
 import { fetchPage } from '../../db/paging';
+import { REPLAN_MARKER } from '../../db/pool';
 import { toSubstringPattern } from '../../db/queries';
 import type { ClinicContext } from '../../shared/context';
 import { buildPatientQuery } from './patient.model';
@@ -25,7 +26,8 @@ export async function searchPatients(
   let query = buildPatientQuery(context).orderBy('recordNumber', 'desc');
   if (!term) return fetchPage(query, input);
 
-  query = query.where(sql<boolean>`search_grams @> to_query_grams(${term})
+  // A common surname is found soonest by reading the newest patients, and a rare name by the index.
+  query = query.where(sql<boolean>`${sql.raw(REPLAN_MARKER)} search_grams @> to_query_grams(${term})
     and search_text || ' ' || coalesce(phone, '') like ${toSubstringPattern(term)}`);
   const recordNumber = Number(RECORD_NUMBER_TERM.exec(term)?.[1]);
   if (!recordNumber) return fetchPage(query, input);

@@ -136,7 +136,7 @@ export async function selectRecentSuppliers({ db, clinic }: ClinicContext) {
 export type NewBatch = Omit<Insertable<BatchTable>, 'clinicId' | 'receivedAt'>;
 
 export async function insertBatches({ db, clinic, now }: ClinicContext, batches: NewBatch[]) {
-  const rows = batches.map((batch) => ({ ...batch, clinicId: clinic.id, receivedAt: now }));
+  const rows = batches.map((batch) => ({ receivedAt: now, ...batch, clinicId: clinic.id }));
   await insertRows(db, 'batches', rows);
 }
 

@@ -27,7 +27,7 @@ export async function receiveBatches(
   const holdReasons = await selectHoldReasons(context);
   const receipts = lines.map((line) => {
     const holdReason = line.holdReason || (holdReasons.get(getLotKey(line)) ?? '');
-    return { ...line, id: randomUUID(), holdReason, held: holdReason !== '' };
+    return { id: randomUUID(), ...line, holdReason, held: holdReason !== '' };
   });
   await insertBatches(
     context,

@@ -49,7 +49,7 @@ export async function getExpiryForecast(context: StaffContext): Promise<{ items:
         (row) =>
           row.expiry <= lastWarningDay || row.held || (isForecastKnown && row.unusedQty !== '0'),
       )
-      .map((row) => ({ item: label, ...calculateCosts(row), ...row }));
+      .map((row) => Object.assign(row, { item: label }, calculateCosts(row)));
   });
   return { items: rows.sort(compareAllocationOrder) };
 }

@@ -68,12 +68,14 @@ function listBookableDays({ clinic, now, today }: ClinicContext, schedule: Docto
 export async function renderBookingPage(context: ClinicContext, state: BookingPageState) {
   const { clinic } = context;
   const { language, profile, form = {} } = state;
-  const schedules = await listPublicSchedules(context);
+  const [schedules, services] = await Promise.all([
+    listPublicSchedules(context),
+    profile ? selectServices(context) : [],
+  ]);
   const schedule = schedules.find(({ doctorId }) => doctorId === form.doctorId) ?? schedules[0];
   const days = schedule ? listBookableDays(context, schedule) : [];
   const day = days.find((candidate) => candidate === form.day) ?? days[0];
   const slots = schedule && day ? await listFreeSlots(context, schedule, day) : [];
-  const services = profile ? await selectServices(context) : [];
 
   return renderPage('bookingPage', language, {
     ...state,
