@@ -36,6 +36,4 @@ create procedure rebuild_item_sales() language sql as $$
   group by 1, 2, 3 order by 1, 2, 3
 $$;
 call rebuild_item_sales();
-
-create index on stock_moves (clinic_id, at) where type = 'use';
 `;

@@ -11,6 +11,7 @@ import content from './010_content';
 import history from './011_history';
 import itemSales from './012_item_sales';
 import uncompressedResponses from './013_uncompressed_responses';
+import listIndexes from './014_list_indexes';
 
 /** Applied in name order. A released migration is never edited: add a new one. */
 export const MIGRATIONS: Record<string, string> = {
@@ -27,4 +28,5 @@ export const MIGRATIONS: Record<string, string> = {
   '011_history': history,
   '012_item_sales': itemSales,
   '013_uncompressed_responses': uncompressedResponses,
+  '014_list_indexes': listIndexes,
 };

@@ -36,7 +36,8 @@ export function selectLedger(
       'staff.name as staffName',
       embedItemLabel(eb.ref('move.itemId')),
     ]);
-  if (type) query = query.where('type', '=', type);
+  // A literal lets the reused plan take the partial index of the rare types.
+  if (type) query = query.where('type', '=', sql.lit(type));
   if (from) query = query.where('at', '>=', getDayStart(from));
   if (to) query = query.where('at', '<', getDayStart(shiftDay(to, 1)));
   if (!itemId) query = query.orderBy('at', 'desc');

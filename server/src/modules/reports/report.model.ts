@@ -16,6 +16,7 @@ interface PeriodTotals {
 /** Defines `closed_visits`, `dispensed`, `charges` and `activity` for the fragments below. */
 function buildPeriodTables({ clinic }: ClinicContext, period: Period) {
   const { start, end } = toInstantRange(period, clinic.timeZone);
+  // "offset 0" keeps the lookup by visit, so that the cost depends on the period alone.
   return sql`
     with closed_visits as (
       select id, doctor_id, closed_at from visits
@@ -25,7 +26,9 @@ function buildPeriodTables({ clinic }: ClinicContext, period: Period) {
       where clinic_id = ${clinic.id} and dispensed_at >= ${start} and dispensed_at < ${end}
     ), charges as (
       select doctor_id, closed_at, service_id, qty, amount
-      from closed_visits join visit_charges on visit_id = closed_visits.id
+      from closed_visits, lateral (
+        select service_id, qty, amount from visit_charges where visit_id = closed_visits.id offset 0
+      ) charge
     ), events (doctor_id, at, visits, revenue) as (
       select doctor_id, closed_at, 1, 0.00 from closed_visits
       union all
