@@ -59,6 +59,7 @@ export async function runInTransaction<Context extends ActorContext, Result>(
       awaitPipelined([
         client.query('begin', []),
         setTransactionActor({ ...context, db }),
+        // Even if `write` throws synchronously, the two queries above are awaited.
         Promise.resolve({ ...context, db }).then(write),
       ]),
     );

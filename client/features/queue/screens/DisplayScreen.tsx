@@ -88,7 +88,11 @@ function LaneCard({ lane, laneCount }: { lane: DisplayLane; laneCount: number })
   const current = latestCalled ?? lane.inConsultation.at(-1);
   const idleText = t(current ? 'inConsultation' : 'pleaseWait');
   return (
-    <Card basis={laneWidth - SPACE.sm} role="region" aria-label={lane.doctorName}>
+    <Card
+      style={{ flexBasis: laneWidth - SPACE.sm, flexGrow: 1, flexShrink: 1 }}
+      role="region"
+      aria-label={lane.doctorName}
+    >
       <AppText variant="title" align="center" numberOfLines={1} style={toTextStyle(fontSize)}>
         {common('doctorName', { name: lane.doctorName })}
       </AppText>
