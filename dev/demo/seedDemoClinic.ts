@@ -1,6 +1,7 @@
 import { getClinicDay } from '@loquat/domain/clinic/clinicDay';
 import { shiftDay } from '@loquat/domain/common/days';
 import type { Database } from '@loquat/server/db/connection';
+import { runInTransaction } from '@loquat/server/db/transaction';
 import { insertAppointment } from '@loquat/server/modules/appointments/appointment.model';
 import { findUserByPhone } from '@loquat/server/modules/auth/session.model';
 import { createFollowUp } from '@loquat/server/modules/follow-ups/followUp.service';
@@ -108,7 +109,7 @@ export async function seedDemoClinic(
   now: Date,
   timeZone: string,
 ): Promise<void> {
-  await database.transaction().execute(async (db) => {
+  await runInTransaction({ db: database, now }, async ({ db }) => {
     if (await findUserByPhone({ db, now }, DEMO_STAFF[0].phone)) return;
     const demo = await createDemoClinic(db, getClinicDay(now, timeZone), timeZone);
     await seedVisits(demo, now);

@@ -4,6 +4,7 @@ import type { ParsedInput } from '@loquat/domain/common/endpoint';
 import type { LocalizedText } from '@loquat/domain/common/language';
 import { addMinutes } from 'date-fns/addMinutes';
 import { ipKeyGenerator } from 'express-rate-limit';
+import { runInTransaction } from '../../db/transaction';
 import type { PublicContext } from '../../shared/context';
 import { DomainError } from '../../shared/errors';
 import { consumeRateLimits } from '../../shared/rateLimits';
@@ -35,8 +36,7 @@ export async function sendSignInCode(
   if (channel === 'mail' && !mailSender) throw new DomainError('MAIL_NOT_CONFIGURED');
 
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
-  await db.transaction().execute(async (transaction) => {
-    const context = { db: transaction, now };
+  await runInTransaction({ db, now }, async (context) => {
     await consumeRateLimits(context, [
       { key: `code-minute:${phone}`, maxCount: 1, windowSeconds: 60 },
       { key: `code-hour:${phone}`, maxCount: 10, windowSeconds: 3600 },

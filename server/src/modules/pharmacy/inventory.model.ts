@@ -98,15 +98,19 @@ export function findItemWithStock(context: ClinicContext, { id }: { id: string }
   return buildInventoryQuery(context).where('id', '=', id).executeTakeFirst();
 }
 
-/** What the pending prescriptions will take, by item id. */
-export async function selectPendingQuantities({ db, clinic }: ClinicContext) {
-  const rows = await db
+/** Sums the lines of pending prescriptions by item. */
+export function buildPendingDemandQuery({ db, clinic }: QueryContext) {
+  return db
     .selectFrom('prescriptions')
     .innerJoin('prescriptionLines', 'prescriptionId', 'prescriptions.id')
     .select((eb) => ['itemId', eb.fn.sum<string>('qty').as('qty')])
     .where('prescriptions.clinicId', '=', clinic.id)
-    .where('status', '=', 'pending')
-    .groupBy('itemId')
-    .execute();
+    .where('status', '=', sql.lit('pending'))
+    .groupBy('itemId');
+}
+
+/** What the pending prescriptions will take, by item id. */
+export async function selectPendingQuantities(context: ClinicContext) {
+  const rows = await buildPendingDemandQuery(context).execute();
   return new Map(rows.map((row) => [row.itemId, row.qty]));
 }

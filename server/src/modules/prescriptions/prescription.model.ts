@@ -9,7 +9,7 @@ import { matchesAnyId } from '../../db/queries';
 import type { Tables } from '../../db/tables';
 import type { ClinicContext } from '../../shared/context';
 import { embedPatientSummary } from '../patients/patient.model';
-import { isUsableOn } from '../pharmacy/inventory.model';
+import { buildPendingDemandQuery, isUsableOn } from '../pharmacy/inventory.model';
 
 /** Decimals are cast to text, because JSON would carry them as floating-point numbers. */
 function embedLines(eb: ExpressionBuilder<Tables, 'prescriptions'>) {
@@ -104,15 +104,12 @@ export function selectDispenseQueue(
 }
 
 /** The pending prescriptions that usable stock cannot fill, once for each short item. */
-export const selectShortPrescriptions = compileClinicQuery(({ db, clinic, today }) => {
+export const selectShortPrescriptions = compileClinicQuery((context) => {
+  const { db, today } = context;
   const usableBatches = sql`batches where item_id = demand.item_id and ${isUsableOn(today)}`;
-  const demands = db
-    .selectFrom('prescriptions')
-    .innerJoin('prescriptionLines', 'prescriptionId', 'prescriptions.id')
-    .select((eb) => ['prescriptionId', 'itemId', eb.fn.sum('qty').as('qty')])
-    .where('prescriptions.clinicId', '=', clinic.id)
-    .where('status', '=', sql.lit('pending'))
-    .groupBy(['prescriptionId', 'itemId']);
+  const demands = buildPendingDemandQuery(context)
+    .select('prescriptionId')
+    .groupBy('prescriptionId');
   // One batch covers most demands, which then need no sum.
   const isShort = sql<boolean>`case
     when exists (select from ${usableBatches} and qty_on_hand >= qty) then false
