@@ -12,7 +12,10 @@ export interface FlexProps extends ViewProps {
 
 type RowProps = FlexProps & { wrap?: boolean };
 
-/** On the web a registered style is a set of classes, and an inline one is compiled per render. */
+/**
+ * On the web a registered style is a set of classes, and an inline one is compiled per render.
+ * Entries are never freed, so pass a computed size in `style`.
+ */
 const layoutStyles: Record<string, ViewStyle> = {};
 
 function renderFlexBox(
